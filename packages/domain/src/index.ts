@@ -1,0 +1,3 @@
+export * from "./modules";
+export * from "./rules";
+export * from "./schemas";

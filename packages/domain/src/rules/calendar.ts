@@ -1,0 +1,53 @@
+// Arithmetic on calendar dates. Each function parses and formats in local time, so the host's time zone cancels out.
+import { addDays, addMonths, differenceInCalendarDays, formatISO, getDaysInMonth, parseISO, setDate } from "date-fns";
+import { formatInTimeZone, fromZonedTime } from "date-fns-tz";
+
+import type { CalendarDate, Timestamp } from "../schemas";
+
+/** Returns the calendar date of `date` in the host's time zone, such as the value of a date picker. */
+export function formatCalendarDate(date: Date): CalendarDate {
+  return formatISO(date, { representation: "date" });
+}
+
+/** Returns the calendar date of `instant` in `timeZone`. */
+export function getCalendarDate(instant: Date | Timestamp, timeZone: string): CalendarDate {
+  return formatInTimeZone(instant, timeZone, "yyyy-MM-dd");
+}
+
+/** Returns the first instant of `date` in `timeZone`. */
+export function getStartOfDay(date: CalendarDate, timeZone: string): Timestamp {
+  return fromZonedTime(`${date}T00:00:00`, timeZone).toISOString();
+}
+
+export function getDayOfMonth(date: CalendarDate): number {
+  return Number(date.slice(8));
+}
+
+export function getStartOfMonth(date: CalendarDate): CalendarDate {
+  return `${date.slice(0, 8)}01`;
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return formatCalendarDate(addDays(parseISO(date), dayCount));
+}
+
+/** Returns day `anchorDay` of the month `monthCount` months from `date`, clamped to the end of that month. */
+export function addCalendarMonths(
+  date: CalendarDate,
+  monthCount: number,
+  anchorDay: number = getDayOfMonth(date),
+): CalendarDate {
+  const targetMonth = addMonths(parseISO(date), monthCount);
+  return formatCalendarDate(setDate(targetMonth, Math.min(anchorDay, getDaysInMonth(targetMonth))));
+}
+
+/** The result is negative when `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+/** Returns `deviceTime`, or `now` when `deviceTime` is absent or in the future. */
+export function capDeviceTime(deviceTime: Timestamp | undefined, now: Date): Timestamp {
+  const currentTime = now.toISOString();
+  return deviceTime !== undefined && deviceTime < currentTime ? deviceTime : currentTime;
+}

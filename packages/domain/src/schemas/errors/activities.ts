@@ -1,0 +1,15 @@
+export const activityErrorStatuses = {
+  interval_required: 400,
+  due_date_reason_required: 422,
+  activity_finished: 422,
+  checklist_incomplete: 422,
+  evidence_required: 422,
+  expiry_date_required: 422,
+  expiry_date_not_future: 422,
+  process_not_active: 422,
+  assignee_cannot_see_site: 422,
+  assignee_read_only: 422,
+  asset_not_at_site: 422,
+  round_site_required: 422,
+  round_incomplete: 422,
+} as const;

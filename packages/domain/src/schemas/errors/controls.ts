@@ -1,0 +1,1 @@
+export const controlErrorStatuses = {} as const;

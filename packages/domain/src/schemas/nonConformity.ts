@@ -1,0 +1,41 @@
+import { z } from "zod";
+
+import { baseRecordSchema, calendarDateSchema, idSchema, requiredTextSchema, timestampSchema } from "./common";
+
+export const nonConformityStatusSchema = z.enum(["open", "closed"]);
+export type NonConformityStatus = z.infer<typeof nonConformityStatusSchema>;
+
+export const severitySchema = z.enum(["low", "medium", "high"]);
+export type Severity = z.infer<typeof severitySchema>;
+
+export const disciplinaryOutcomeSchema = z.enum(["sanction_applied", "no_action"]);
+export type DisciplinaryOutcome = z.infer<typeof disciplinaryOutcomeSchema>;
+
+export const nonConformitySchema = baseRecordSchema.extend({
+  /** Such as `NC-2027-0042`. Null on the device until the server assigns it. */
+  reference: z.string().nullable(),
+  activityId: idSchema.nullable(),
+  surveyId: idSchema.nullable(),
+  processId: idSchema.nullable(),
+  siteId: idSchema.nullable(),
+  assetId: idSchema.nullable(),
+  description: requiredTextSchema,
+  severity: severitySchema,
+  status: nonConformityStatusSchema,
+  openedAt: timestampSchema,
+  openedBy: idSchema,
+  assigneeId: idSchema.nullable(),
+  dueDate: calendarDateSchema.nullable(),
+  correctiveAction: requiredTextSchema.nullable(),
+  correctiveActionBy: idSchema.nullable(),
+  correctiveActionAt: timestampSchema.nullable(),
+  closedAt: timestampSchema.nullable(),
+  closedBy: idSchema.nullable(),
+  /** True when the member who recorded the corrective action also closed it, because nobody else qualified. */
+  isSelfClosed: z.boolean(),
+  /** A violation of the organization's model, Decree 231/2001 art. 6(2)(e). */
+  isModelViolation: z.boolean(),
+  disciplinaryOutcome: disciplinaryOutcomeSchema.nullable(),
+  disciplinaryNote: requiredTextSchema.nullable(),
+});
+export type NonConformity = z.infer<typeof nonConformitySchema>;

@@ -1,0 +1,7 @@
+import type { z } from "zod";
+
+import { baseRecordSchema, keySchema, requiredTextSchema } from "./common";
+
+/** Excludes an offense family from the risk map, Decree 231/2001 art. 6(2)(a). */
+export const offenseExclusionSchema = baseRecordSchema.extend({ offenseKey: keySchema, reason: requiredTextSchema });
+export type OffenseExclusion = z.infer<typeof offenseExclusionSchema>;

@@ -1,0 +1,14 @@
+import { z } from "zod";
+
+import { baseRecordSchema, idSchema, nameSchema, versionedRequestSchema } from "./common";
+
+const editableFieldsSchema = z.object({ name: nameSchema, parentId: idSchema });
+
+export const unitSchema = baseRecordSchema.extend({ name: nameSchema, parentId: idSchema.nullable() });
+export type OrgUnit = z.infer<typeof unitSchema>;
+
+export const createUnitSchema = editableFieldsSchema.extend({ id: idSchema });
+export type CreateUnitRequest = z.infer<typeof createUnitSchema>;
+
+export const updateUnitSchema = versionedRequestSchema.extend(editableFieldsSchema.partial().shape);
+export type UpdateUnitRequest = z.infer<typeof updateUnitSchema>;
