@@ -37,7 +37,10 @@ export const OFFENSE_FAMILIES: OffenseFamily[] = [
       it: "Corruzione, concussione, peculato e indebita destinazione",
       en: "Bribery, extortion and embezzlement in public office",
     },
-    note: null,
+    note: {
+      it: "L'abuso d'ufficio non compare più nella rubrica dell'articolo.",
+      en: "Abuse of office no longer appears in the article's heading.",
+    },
   },
   {
     key: "counterfeiting",
@@ -120,7 +123,10 @@ export const OFFENSE_FAMILIES: OffenseFamily[] = [
     article: "25-octies.2",
     legalReference: "D.Lgs. 231/2001 art. 25-octies.2",
     name: { it: "Violazione di misure restrittive UE", en: "Breach of EU sanctions" },
-    note: null,
+    note: {
+      it: "Introdotto dal D.Lgs. 211/2025. Le sanzioni pecuniarie sono calcolate in percentuale del fatturato globale (dallo 0,5% al 5%) anziché per quote.",
+      en: "Introduced by D.Lgs. 211/2025. Fines are a percentage of global turnover (0.5% to 5%) rather than a number of quotas.",
+    },
   },
   {
     key: "copyright",
@@ -144,7 +150,10 @@ export const OFFENSE_FAMILIES: OffenseFamily[] = [
     article: "25-undecies",
     legalReference: "D.Lgs. 231/2001 art. 25-undecies",
     name: { it: "Reati ambientali", en: "Environmental offences" },
-    note: null,
+    note: {
+      it: "L'elenco dei reati è stato ampliato e comprende l'art. 452-bis.1 c.p. Si veda il D.Lgs. 81/2026.",
+      en: "The list of offences has been widened and includes art. 452-bis.1 of the Criminal Code. See D.Lgs. 81/2026.",
+    },
   },
   {
     key: "irregular_employment",
@@ -210,7 +219,10 @@ export const OFFENSE_FAMILIES: OffenseFamily[] = [
     article: "25-vicies",
     legalReference: "D.Lgs. 231/2001 art. 25-vicies",
     name: { it: "Reati commessi con sistemi di IA", en: "Offences committed with AI systems" },
-    note: null,
+    note: {
+      it: "Introdotto dall'art. 15 del D.Lgs. 160/2026, in vigore dal 30 settembre 2026 (data da verificare). Riguarda gli artt. 437-bis e 612-quater c.p.",
+      en: "Added by art. 15 of D.Lgs. 160/2026, in force from 30 September 2026 (date to be confirmed). Covers arts. 437-bis and 612-quater of the Criminal Code.",
+    },
   },
 ];
 

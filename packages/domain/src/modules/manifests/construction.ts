@@ -69,6 +69,10 @@ export const constructionModule = defineModule({
       ],
       sourceChecked: false,
       intervalChecked: false,
+      note: {
+        it: "Da verificare sull'allegato VII: la verifica è annuale per gli apparecchi mobili o trasferibili, non azionati a mano, con portata superiore a 200 kg e impiegati nelle costruzioni. Negli altri casi è annuale, biennale o triennale secondo tipo, settore ed età.",
+        en: "To be confirmed against Annex VII: the inspection is yearly for powered mobile or transferable equipment rated over 200 kg and used in construction. Otherwise it is every 1, 2 or 3 years, by type, sector and age.",
+      },
     },
     {
       key: "aerial_platform_inspection",
@@ -92,6 +96,10 @@ export const constructionModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "L'art. 12 della L. 34/2026 ha mantenuto questa verifica annuale e ne ha aggiunta una triennale per le piattaforme di lavoro mobili elevabili e per quelle fuoristrada da frutteto. L'ambito della nuova voce è incerto: mantenere la cadenza annuale salvo diversa conferma del soggetto verificatore.",
+        en: "Art. 12 of L. 34/2026 kept this yearly inspection and added a three-yearly one for mobile elevating platforms and off-road orchard platforms. The scope of the new entry is unclear: keep to yearly unless the inspection body confirms otherwise.",
+      },
     },
     {
       key: "rope_and_chain_check",
@@ -114,6 +122,10 @@ export const constructionModule = defineModule({
       ],
       sourceChecked: false,
       intervalChecked: false,
+      note: {
+        it: "Si applica in mancanza di diversa indicazione del fabbricante.",
+        en: "Applies unless the manufacturer specifies otherwise.",
+      },
     },
     {
       key: "scaffold_check",
@@ -133,6 +145,10 @@ export const constructionModule = defineModule({
       isoClauses: [{ standard: "iso45001", clause: "8.1" }],
       sourceChecked: true,
       intervalChecked: false,
+      note: {
+        it: "La legge non fissa una periodicità. Il controllo è dovuto anche dopo violente perturbazioni atmosferiche o una prolungata interruzione dei lavori.",
+        en: "The law sets no interval. A check is also due after severe weather or a long stoppage.",
+      },
     },
     {
       key: "contractor_durc_check",
@@ -155,6 +171,10 @@ export const constructionModule = defineModule({
       ],
       sourceChecked: false,
       intervalChecked: false,
+      note: {
+        it: "Fa fede la scadenza riportata sul DURC. La validità è di 120 giorni (dato da verificare); poiché quattro mesi possono superarla, la cadenza proposta è trimestrale.",
+        en: "Use the expiry date printed on the DURC. It is valid for 120 days (to be confirmed); as 4 months can exceed that, the suggested interval is 3 months.",
+      },
     },
     {
       key: "contractor_credit_license_check",
@@ -176,6 +196,10 @@ export const constructionModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: false,
+      note: {
+        it: "La legge richiede la verifica all'affidamento dei lavori; ripeterla è una prassi.",
+        en: "The law requires the check when the work is awarded; repeating it is common practice.",
+      },
     },
     {
       key: "site_coordination_inspection",
@@ -201,6 +225,10 @@ export const constructionModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: false,
+      note: {
+        it: "La legge non fissa una periodicità. Nei cantieri attivi servono spesso sopralluoghi settimanali.",
+        en: "The law sets no interval. Active sites often need weekly visits.",
+      },
     },
     {
       key: "equipment_operator_refresher",

@@ -126,6 +126,10 @@ export const coreModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: false,
+      note: {
+        it: "La legge richiede una verifica periodica ma non ne fissa la frequenza. Il Modello va riesaminato anche dopo una violazione significativa o un mutamento organizzativo.",
+        en: "The law requires a periodic review but sets no interval. A significant violation or an organisational change also calls for a review.",
+      },
     },
     {
       key: "offense_risk_map_review",

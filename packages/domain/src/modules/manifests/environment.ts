@@ -38,6 +38,10 @@ export const environmentModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Se viene approvato un nuovo modello, il termine slitta a 120 giorni dalla sua pubblicazione (nel 2024, al 1° luglio). Il termine del 2027 non è confermato: verificarlo ogni anno e correggere la scadenza.",
+        en: "A new form moves the deadline to 120 days after its publication (1 July in 2024). The 2027 deadline is not confirmed: check it each year and adjust the due date.",
+      },
     },
     {
       key: "rentri_annual_fee",
@@ -56,6 +60,10 @@ export const environmentModule = defineModule({
       isoClauses: [{ standard: "iso14001", clause: "6.1.3" }],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Per gli operatori iscritti al RENTRI, dal secondo anno.",
+        en: "For operators registered with RENTRI, from the second year.",
+      },
     },
     {
       key: "rentri_data_transmission",
@@ -77,6 +85,10 @@ export const environmentModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "I dati vanno trasmessi entro la fine del mese successivo a quello dell'annotazione. La trasmissione non è dovuta per i mesi senza annotazioni.",
+        en: "Due by the last day of the month after the entry. Nothing is due for a month without entries.",
+      },
     },
     {
       key: "temporary_waste_storage_removal",
@@ -108,6 +120,10 @@ export const environmentModule = defineModule({
       isoClauses: [{ standard: "iso14001", clause: "8.1" }],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Il produttore dei rifiuti sceglie tra il criterio temporale e quello volumetrico.",
+        en: "The waste producer chooses between the time criterion and the volume criterion.",
+      },
     },
     {
       key: "waste_register_reconciliation",
@@ -129,6 +145,10 @@ export const environmentModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: false,
+      note: {
+        it: "I termini indicati valgono per i produttori. I registri vanno conservati per tre anni dall'ultima registrazione.",
+        en: "The time limits shown apply to waste producers. Keep registers for 3 years from the last entry.",
+      },
     },
     {
       key: "fgas_leak_check",
@@ -173,6 +193,10 @@ export const environmentModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Con un sistema di rilevamento delle perdite gli intervalli raddoppiano. Sono esenti alcune apparecchiature ermeticamente sigillate e alcuni commutatori elettrici. Le soglie minime (5 t CO2e, 1 kg) sono da verificare.",
+        en: "A leak detection system doubles each interval. Some hermetically sealed equipment and switchgear are exempt. The lower thresholds (5 t CO2e, 1 kg) are to be confirmed.",
+      },
     },
     {
       key: "wastewater_permit_renewal",
@@ -195,6 +219,10 @@ export const environmentModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Solo per gli scarichi non ricompresi in un'AUA o in un'AIA.",
+        en: "Only where the discharge is not covered by a single (AUA) or integrated (AIA) environmental permit.",
+      },
     },
     {
       key: "aua_renewal",
@@ -217,6 +245,10 @@ export const environmentModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Per gli scarichi di sostanze pericolose va presentata anche una comunicazione degli esiti dell'autocontrollo, almeno ogni quattro anni.",
+        en: "Discharges of hazardous substances also need a self-monitoring return at least every 4 years.",
+      },
     },
     {
       key: "air_emission_permit_renewal",
@@ -239,6 +271,10 @@ export const environmentModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Solo per le emissioni non ricomprese in un'AUA o in un'AIA. La frequenza dei campionamenti è fissata dall'autorizzazione.",
+        en: "Only where the emissions are not covered by a single (AUA) or integrated (AIA) environmental permit. The permit sets the sampling intervals.",
+      },
     },
     {
       key: "aia_monitoring_report",
@@ -260,6 +296,10 @@ export const environmentModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Solo per le installazioni soggette ad AIA. Il termine è fissato dall'autorizzazione.",
+        en: "Only for installations with an integrated environmental permit (AIA). The permit sets the date.",
+      },
     },
   ],
 });

@@ -176,6 +176,10 @@ export const facilitiesModule = defineModule({
       sourceChecked: true,
       intervalChecked: true,
       offenseKeys: [],
+      note: {
+        it: "Le Regioni possono fissare periodicità diverse. Il riferimento è il testo del DPR 74/2013 al 14 ottobre 2025: verificare che non sia stato sostituito.",
+        en: "Regions may set other intervals. This follows DPR 74/2013 as it stood on 14 October 2025: check that it has not been replaced.",
+      },
     },
     {
       key: "cooling_efficiency_check",
@@ -209,6 +213,10 @@ export const facilitiesModule = defineModule({
       sourceChecked: true,
       intervalChecked: true,
       offenseKeys: [],
+      note: {
+        it: "Le Regioni possono fissare periodicità diverse. Il riferimento è il testo del DPR 74/2013 al 14 ottobre 2025: verificare che non sia stato sostituito.",
+        en: "Regions may set other intervals. This follows DPR 74/2013 as it stood on 14 October 2025: check that it has not been replaced.",
+      },
     },
     {
       key: "heating_maintenance",
@@ -231,6 +239,10 @@ export const facilitiesModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: false,
+      note: {
+        it: "La periodicità vincolante è quella indicata nelle istruzioni dell'installatore o del fabbricante.",
+        en: "The installer's or manufacturer's instructions set the binding interval.",
+      },
     },
     {
       key: "energy_certificate_renewal",
@@ -253,6 +265,10 @@ export const facilitiesModule = defineModule({
       sourceChecked: true,
       intervalChecked: true,
       offenseKeys: [],
+      note: {
+        it: "Dieci anni è la validità massima. Un nuovo attestato serve solo nei casi previsti, come una vendita o una nuova locazione.",
+        en: "The certificate is valid for 10 years at most. A new one is needed only where the law calls for it, such as on a sale or a new lease.",
+      },
     },
     {
       key: "asbestos_condition_check",
@@ -276,6 +292,10 @@ export const facilitiesModule = defineModule({
       sourceChecked: false,
       intervalChecked: false,
       offenseKeys: ["workplace_safety", "environmental"],
+      note: {
+        it: "Per i materiali non friabili la periodicità dipende dalla prassi o dalle norme regionali.",
+        en: "For non-friable material, the interval comes from common practice or regional rules.",
+      },
     },
     {
       key: "building_water_risk_review",
@@ -298,6 +318,7 @@ export const facilitiesModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: { it: "Solo per gli edifici prioritari.", en: "Only for priority buildings." },
     },
   ],
 });

@@ -49,6 +49,10 @@ export const fireSafetyModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Solo per le attività elencate nell'allegato I del DPR 151/2011.",
+        en: "Only for the activities listed in Annex I to DPR 151/2011.",
+      },
     },
     {
       key: "extinguisher_visual_check",
@@ -73,6 +77,10 @@ export const fireSafetyModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: false,
+      note: {
+        it: "Può essere svolta da personale adeguatamente istruito. La UNI 9994-1:2024 lascia stabilire la frequenza in base al rischio; la cadenza mensile è una prassi.",
+        en: "Suitably instructed staff may carry it out. UNI 9994-1:2024 leaves the frequency to be set according to risk; monthly is common practice.",
+      },
     },
     {
       key: "extinguisher_periodic_inspection",
@@ -99,6 +107,10 @@ export const fireSafetyModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Serve un tecnico manutentore qualificato; chi ha presentato domanda entro il 25 settembre 2026 può operare fino alla valutazione, e non oltre il 31 marzo 2027 (DM 22/09/2026). La periodicità proviene da una fonte di settore non datata, che ammette il controllo entro la fine del mese di scadenza: confermarla con il manutentore.",
+        en: "A qualified technician is required; those who applied by 25 September 2026 may work until they are assessed, and no later than 31 March 2027 (DM 22/09/2026). The interval comes from an undated trade source, which allows until the end of the due month: confirm it with your maintenance firm.",
+      },
     },
     {
       key: "extinguisher_overhaul",
@@ -139,6 +151,10 @@ export const fireSafetyModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "La UNI 9994-1:2024 ha portato la revisione degli estintori a polvere da 36 a 60 mesi. Non è certo che valga per quelli più vecchi, per i quali le fonti di settore consigliano di mantenere 36 mesi.",
+        en: "UNI 9994-1:2024 extended the interval for powder extinguishers from 36 to 60 months. Whether this applies to older units is uncertain; trade sources advise keeping them at 36 months.",
+      },
     },
     {
       key: "extinguisher_pressure_test",
@@ -196,6 +212,10 @@ export const fireSafetyModule = defineModule({
       ],
       sourceChecked: false,
       intervalChecked: false,
+      note: {
+        it: "Da verificare: sono previsti anche una prova annuale alla pressione di rete e il collaudo delle tubazioni ogni cinque anni.",
+        en: "To be confirmed: a yearly test at network pressure and a hose pressure test every 5 years are also due.",
+      },
     },
     {
       key: "fire_detection_inspection",
@@ -218,6 +238,10 @@ export const fireSafetyModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "La periodicità proviene da una fonte di settore non datata: confermarla con il manutentore.",
+        en: "The interval comes from an undated trade source: confirm it with your maintenance firm.",
+      },
     },
     {
       key: "fire_door_inspection",
@@ -261,6 +285,10 @@ export const fireSafetyModule = defineModule({
       ],
       sourceChecked: false,
       intervalChecked: false,
+      note: {
+        it: "Il piano di emergenza è richiesto con almeno 10 lavoratori, nei luoghi aperti al pubblico con più di 50 persone e nelle attività soggette al DPR 151/2011. Confermare la periodicità dell'esercitazione sull'allegato I del DM 02/09/2021.",
+        en: "An emergency plan is required with 10 or more workers, in premises open to the public with more than 50 people, and for activities under DPR 151/2011. Confirm the drill interval against Annex I to DM 02/09/2021.",
+      },
     },
     {
       key: "fire_warden_refresher",

@@ -37,6 +37,10 @@ export const healthSafetyModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Si applica alle aziende e alle unità produttive con più di 15 lavoratori.",
+        en: "Applies to companies and production units with more than 15 workers.",
+      },
     },
     {
       key: "physician_workplace_visit",
@@ -58,6 +62,10 @@ export const healthSafetyModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Il medico competente può stabilire una cadenza diversa, da annotare nel documento di valutazione dei rischi.",
+        en: "The occupational physician may set another interval, which must be noted in the risk assessment.",
+      },
     },
     {
       key: "periodic_medical_examination",
@@ -79,6 +87,10 @@ export const healthSafetyModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Solo per i lavoratori soggetti a sorveglianza sanitaria. La visita è di norma annuale; il medico competente può stabilire una cadenza diversa. Per i videoterminalisti è quinquennale, oppure biennale dai 50 anni o in caso di prescrizioni o limitazioni (art. 176).",
+        en: "Only for workers under health surveillance. The examination is normally yearly; the occupational physician may set another interval. For display screen workers it is every 5 years, or every 2 from age 50 or with restrictions (art. 176).",
+      },
     },
     {
       key: "worker_training_refresher",
@@ -100,6 +112,10 @@ export const healthSafetyModule = defineModule({
       ],
       sourceChecked: false,
       intervalChecked: false,
+      note: {
+        it: "Confermare la periodicità sul testo dell'Accordo Stato-Regioni. Da verificare, anche nel giorno esatto: i datori di lavoro devono completare il proprio corso di 16 ore entro maggio 2027.",
+        en: "Confirm the interval against the State-Regions Agreement. To be confirmed, including the exact day: employers must complete their own 16-hour course by May 2027.",
+      },
     },
     {
       key: "supervisor_training_refresher",
@@ -145,6 +161,10 @@ export const healthSafetyModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Nelle imprese con meno di 15 lavoratori le modalità sono stabilite dal contratto collettivo nazionale.",
+        en: "In companies with fewer than 15 workers, the national collective agreement sets the terms.",
+      },
     },
     {
       key: "first_aid_refresher",
@@ -190,6 +210,10 @@ export const healthSafetyModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "La valutazione degli agenti cancerogeni ha un termine distinto, di tre anni (art. 236 c. 5).",
+        en: "Carcinogen assessments have a separate limit of 3 years (art. 236 c. 5).",
+      },
     },
     {
       key: "work_equipment_check",
@@ -213,6 +237,10 @@ export const healthSafetyModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: false,
+      note: {
+        it: "Prevale la periodicità indicata dal fabbricante. Le verifiche di parte terza previste dall'allegato VII sono un obbligo distinto.",
+        en: "The manufacturer's interval prevails. Third-party inspections under Annex VII are a separate duty.",
+      },
     },
     {
       key: "remote_work_risk_notice",

@@ -34,6 +34,7 @@ export const privacyModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: false,
+      note: { it: "Il GDPR non fissa una periodicità.", en: "The GDPR sets no interval." },
     },
     {
       key: "dpia_review",
@@ -58,6 +59,10 @@ export const privacyModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: false,
+      note: {
+        it: "Il GDPR non fissa una periodicità. Il riesame è dovuto quando cambia il rischio.",
+        en: "The GDPR sets no interval. A review is due when the risk changes.",
+      },
     },
     {
       key: "security_measures_test",
@@ -79,6 +84,7 @@ export const privacyModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: false,
+      note: { it: "Il GDPR non fissa una periodicità.", en: "The GDPR sets no interval." },
     },
     {
       key: "processor_review",
@@ -100,6 +106,7 @@ export const privacyModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: false,
+      note: { it: "Il GDPR non fissa una periodicità.", en: "The GDPR sets no interval." },
     },
     {
       key: "privacy_training",
@@ -121,6 +128,7 @@ export const privacyModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: false,
+      note: { it: "Il GDPR non fissa una periodicità.", en: "The GDPR sets no interval." },
     },
     {
       key: "retention_erasure_review",
@@ -142,6 +150,7 @@ export const privacyModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: false,
+      note: { it: "Il GDPR non fissa una periodicità.", en: "The GDPR sets no interval." },
     },
     {
       key: "breach_and_request_log_review",
@@ -166,6 +175,7 @@ export const privacyModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: false,
+      note: { it: "Il GDPR non fissa una periodicità.", en: "The GDPR sets no interval." },
     },
     {
       key: "system_administrator_review",

@@ -40,6 +40,10 @@ export const utilitiesModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Il testo modificato prevede il riesame ogni tre anni; le guide meno recenti indicano ancora sei anni.",
+        en: "The amended law requires a review every 3 years; older guides still say 6.",
+      },
     },
     {
       key: "drinking_water_results_upload",
@@ -66,6 +70,10 @@ export const utilitiesModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: false,
+      note: {
+        it: "La frequenza dei campionamenti è fissata dal programma di controllo. I risultati vanno comunque caricati entro 180 giorni dal campionamento.",
+        en: "The control programme sets the sampling frequency. Results must in any case be uploaded within 180 days of sampling.",
+      },
     },
     {
       key: "water_customer_information",
@@ -108,6 +116,10 @@ export const utilitiesModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "La registrazione si apre il 1° gennaio. Il 28 febbraio 2027 è una domenica. Il riferimento è il testo originario del decreto: verificare eventuali modifiche.",
+        en: "Registration opens on 1 January. In 2027, 28 February is a Sunday. This follows the decree's original text: check for amendments.",
+      },
     },
     {
       key: "nis_information_update",
@@ -129,6 +141,10 @@ export const utilitiesModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Per i soggetti inseriti nell'elenco dell'ACN. L'aggiornamento è possibile dal 15 aprile.",
+        en: "For entities listed by the National Cybersecurity Agency (ACN). Filing opens on 15 April.",
+      },
     },
     {
       key: "nis_service_categorization",
@@ -150,6 +166,10 @@ export const utilitiesModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Per i soggetti inseriti nell'elenco dell'ACN. La comunicazione è possibile dal 1° maggio.",
+        en: "For entities listed by the National Cybersecurity Agency (ACN). Filing opens on 1 May.",
+      },
     },
     {
       key: "energy_audit",
@@ -173,6 +193,10 @@ export const utilitiesModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Per le grandi imprese e le imprese energivore; sono previste esenzioni con la ISO 50001 o con consumi inferiori a 50 tep. La scadenza indicata vale solo per chi segue il ciclo iniziato il 5 dicembre 2015. Da verificare: la direttiva (UE) 2023/1791 modifica i criteri, ma al 24 settembre 2026 il decreto riportava ancora i precedenti.",
+        en: "For large or energy-intensive companies; there are exemptions for ISO 50001 and for consumption under 50 toe. The deadline shown holds only for companies on the cycle that began on 5 December 2015. To be confirmed: Directive (EU) 2023/1791 changes the criteria, but on 24 September 2026 the decree still had the earlier ones.",
+      },
     },
     {
       key: "energy_manager_appointment",
@@ -194,6 +218,10 @@ export const utilitiesModule = defineModule({
       ],
       sourceChecked: true,
       intervalChecked: true,
+      note: {
+        it: "Dovuta con consumi annui superiori a 10.000 tep nell'industria o a 1.000 tep negli altri settori.",
+        en: "Required above 10,000 toe a year in industry, or 1,000 toe in other sectors.",
+      },
     },
     {
       key: "substation_maintenance",
@@ -217,6 +245,10 @@ export const utilitiesModule = defineModule({
       sourceChecked: true,
       intervalChecked: false,
       offenseKeys: ["workplace_safety"],
+      note: {
+        it: "L'art. 86 richiede controlli periodici verbalizzati, senza fissarne la frequenza. Per le cabine di utente, verificare quanto prevede la CEI 78-17.",
+        en: "Art. 86 requires recorded periodic checks but sets no interval. For customer substations, check what CEI 78-17 requires.",
+      },
     },
     {
       key: "interface_protection_test",
@@ -239,6 +271,10 @@ export const utilitiesModule = defineModule({
       ],
       sourceChecked: false,
       intervalChecked: false,
+      note: {
+        it: "Da verificare: si applica agli impianti di potenza superiore a 11,08 kW.",
+        en: "To be confirmed: applies to plants above 11.08 kW.",
+      },
     },
   ],
 });
