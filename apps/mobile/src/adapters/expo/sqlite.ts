@@ -1,0 +1,28 @@
+import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+
+import type { SqliteAdapter, SqlValue } from "../sqlite";
+
+const DATABASE_NAME = "ottempera.db";
+
+async function queryRows(database: SQLiteDatabase, sql: string, parameters: SqlValue[]): Promise<SqlValue[][]> {
+  const statement = await database.prepareAsync(sql);
+  try {
+    const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
+    return await result.getAllAsync();
+  } finally {
+    await statement.finalizeAsync();
+  }
+}
+
+export const sqlite: SqliteAdapter = {
+  async openConnection() {
+    const database = await openDatabaseAsync(DATABASE_NAME);
+    return {
+      executeScript: (sql) => database.execAsync(sql),
+      async runStatement(sql, parameters) {
+        await database.runAsync(sql, parameters);
+      },
+      queryRows: (sql, parameters) => queryRows(database, sql, parameters),
+    };
+  },
+};

@@ -1,0 +1,38 @@
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { getLocales } from "expo-localization";
+import { shareAsync } from "expo-sharing";
+import { Linking } from "react-native";
+
+import packageJson from "../../../package.json";
+import type { SystemAdapter } from "../system";
+
+const DEVELOPMENT_SERVER_PORT = 3000;
+
+const HAPTIC_TYPES = { success: NotificationFeedbackType.Success, error: NotificationFeedbackType.Error };
+
+/** On a phone, `localhost` is the phone itself; the development server shares Metro's host. Empty in a release. */
+function getDevelopmentServerUrl(): string {
+  const metroHost = Constants.expoConfig?.hostUri;
+  if (!__DEV__ || metroHost === undefined) {
+    return "";
+  }
+  const { hostname } = new URL(`http://${metroHost}`);
+  return `http://${hostname}:${DEVELOPMENT_SERVER_PORT}`;
+}
+
+export const system: SystemAdapter = {
+  appVersion: packageJson.version,
+  defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL || getDevelopmentServerUrl(),
+  allowsCleartextHttp: __DEV__,
+  getCurrentTime: () => new Date(),
+  generateId: randomUUID,
+  getLanguageCode: () => getLocales()[0].languageCode ?? "en",
+  openSettings: () => Linking.openSettings(),
+  async openUrl(url) {
+    await Linking.openURL(url);
+  },
+  shareFile: (uri, mime) => shareAsync(uri, { mimeType: mime }),
+  playHaptic: (type) => notificationAsync(HAPTIC_TYPES[type]),
+};
