@@ -19,6 +19,8 @@ const ROLES_BY_PERMISSION = {
   "nonConformities.write": ["admin", "officer"],
   "nonConformities.open": ["admin", "officer", "operator"],
   "attachments.write": ["admin", "officer", "approver", "operator"],
+  /** Adding photos to the surveys of other members, and removing their attachments. */
+  "attachments.manage": ["admin", "officer"],
   "auditLog.read": ["admin", "officer", "auditor"],
   "controls.write": ["admin", "officer"],
   "model.acknowledge": ["admin", "officer", "approver", "operator"],

@@ -18,6 +18,8 @@ const editableFieldsSchema = z.object({
 
 export const assetSchema = baseRecordSchema.extend({
   ...editableFieldsSchema.shape,
+  /** `code` in the form that uniqueness and scanning compare. */
+  normalizedCode: z.string(),
   lastSurveyAt: timestampSchema.nullable(),
   /** The survey with the latest `takenAt`; every other survey of the asset is superseded. */
   lastSurveyId: idSchema.nullable(),

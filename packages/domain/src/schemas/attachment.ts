@@ -31,3 +31,6 @@ export const createAttachmentSchema = attachmentSchema.pick({
   fileName: true,
 });
 export type CreateAttachmentRequest = z.infer<typeof createAttachmentSchema>;
+
+export const attachmentOwnerSchema = attachmentSchema.pick({ ownerType: true, ownerId: true });
+export type AttachmentOwnerReference = z.infer<typeof attachmentOwnerSchema>;

@@ -20,3 +20,11 @@ export const syncResponseSchema = z.object({
   progress: z.number(),
 });
 export type SyncResponse = z.infer<typeof syncResponseSchema>;
+
+export const MAX_IDEMPOTENCY_KEYS_PER_LOOKUP = 1000;
+export const idempotencyKeySchema = z.string().min(1).max(200);
+
+export const idempotencyKeyListSchema = z.object({
+  idempotencyKeys: z.array(idempotencyKeySchema).max(MAX_IDEMPOTENCY_KEYS_PER_LOOKUP),
+});
+export type IdempotencyKeyList = z.infer<typeof idempotencyKeyListSchema>;

@@ -1,2 +1,3 @@
+export * from "./access";
 export * from "./creation";
 export * from "./steps";

@@ -15,7 +15,6 @@ export const commonErrorStatuses = {
   media_type_unsupported: 415,
   current_password_incorrect: 422,
   duplicate_id: 422,
-  invalid_reference: 422,
   member_inactive: 422,
   record_archived: 422,
   attachment_immutable: 422,

@@ -1,0 +1,3 @@
+import type { ApiInstance } from "../types";
+
+export function registerApprovalRequestRoutes(_app: ApiInstance): void {}

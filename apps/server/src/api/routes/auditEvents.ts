@@ -1,0 +1,3 @@
+import type { ApiInstance } from "../types";
+
+export function registerAuditEventRoutes(_app: ApiInstance): void {}

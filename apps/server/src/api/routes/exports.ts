@@ -1,0 +1,3 @@
+import type { ApiInstance } from "../types";
+
+export function registerExportRoutes(_app: ApiInstance): void {}

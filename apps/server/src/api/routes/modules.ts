@@ -1,0 +1,3 @@
+import type { ApiInstance } from "../types";
+
+export function registerModuleRoutes(_app: ApiInstance): void {}

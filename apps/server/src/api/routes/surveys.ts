@@ -1,0 +1,3 @@
+import type { ApiInstance } from "../types";
+
+export function registerSurveyRoutes(_app: ApiInstance): void {}

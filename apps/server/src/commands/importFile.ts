@@ -1,0 +1,5 @@
+import type { Command } from "commander";
+
+import type { CommandEnvironment } from "./environment";
+
+export function registerImportCommand(_program: Command, _environment: CommandEnvironment): void {}

@@ -1,0 +1,39 @@
+import {
+  getCompletionChanges,
+  isOnTimeByDeviceClockOnly,
+  listCompletionBlockers,
+  type Activity,
+  type CompleteActivityRequest,
+} from "@ottempera/domain";
+
+import type { WriteContext } from "../../core/context";
+import { getLinkedRecord, listRecords } from "../../core/recordQueries";
+import { updateRecord } from "../../core/recordWrites";
+import { getPerformableActivity } from "./editing";
+import { createNextOccurrence } from "./recurrence";
+
+export function completeActivity(
+  context: WriteContext,
+  activityId: string,
+  request: CompleteActivityRequest,
+): Activity {
+  const activity = getPerformableActivity(context, activityId, request.version);
+  const [blocker] = listCompletionBlockers({
+    activity,
+    process: getLinkedRecord(context, "processes", activity.processId),
+    attachmentCount: listRecords(context, "attachments", { ownerType: "activity", ownerId: activity.id }).length,
+    remainingAssetCount: 0,
+  });
+  if (blocker) {
+    throw blocker;
+  }
+  const changes = { ...getCompletionChanges(context, activity, request), receivedAt: context.now.toISOString() };
+  const reliesOnDeviceClock = isOnTimeByDeviceClockOnly({ ...activity, ...changes }, context.organization.timeZone);
+  const auditDetails = reliesOnDeviceClock ? { isOnTimeByDeviceClockOnly: true } : {};
+  const completedActivity = updateRecord(context, "activities", activity, changes, {
+    action: "complete",
+    auditDetails,
+  });
+  createNextOccurrence(context, completedActivity);
+  return completedActivity;
+}

@@ -1,0 +1,47 @@
+import type { Activity, ListActivitiesQuery, Page } from "@ottempera/domain";
+import { and, eq, lte, sql } from "drizzle-orm";
+import { z } from "zod";
+
+import type { ReadContext } from "../../core/context";
+import { cacheStatement } from "../../core/database";
+import { buildPage, decodeCursor } from "../../core/paging";
+import { getRecordColumns } from "../../core/recordTables";
+import { getScopeParameters, getVisibilityCondition, hasRestrictedScope } from "../../core/scope";
+import { activities } from "../../models";
+
+const sortKeySchema = z.tuple([z.string(), z.string()]);
+
+const FILTER_CONDITIONS = {
+  processId: eq(activities.processId, sql.placeholder("processId")),
+  assigneeId: eq(activities.assigneeId, sql.placeholder("assigneeId")),
+  siteId: eq(activities.siteId, sql.placeholder("siteId")),
+  status: eq(activities.status, sql.placeholder("status")),
+  dueTo: lte(activities.dueDate, sql.placeholder("dueTo")),
+};
+type FilterName = keyof typeof FILTER_CONDITIONS;
+const FILTER_NAMES = Object.keys(FILTER_CONDITIONS) as FilterName[];
+
+const getPageStatement = cacheStatement((database, isRestricted: boolean, ...filterNames: FilterName[]) =>
+  database
+    .select(getRecordColumns(activities))
+    .from(activities)
+    .where(
+      and(
+        getVisibilityCondition("activities", isRestricted),
+        sql`(${activities.dueDate}, ${activities.id}) > (${sql.placeholder("afterDueDate")}, ${sql.placeholder("afterId")})`,
+        ...filterNames.map((filterName) => FILTER_CONDITIONS[filterName]),
+      ),
+    )
+    .orderBy(activities.dueDate, activities.id)
+    .limit(sql.placeholder("limit"))
+    .prepare(),
+);
+
+/** Lists the caller's activities by due date, including the old ones that the sync feed leaves out. */
+export function listActivities({ database, member }: ReadContext, query: ListActivitiesQuery): Page<Activity> {
+  const [afterDueDate, afterId] = query.cursor ? decodeCursor(query.cursor, sortKeySchema) : [query.dueFrom ?? "", ""];
+  const filterNames = FILTER_NAMES.filter((filterName) => query[filterName] !== undefined);
+  const parameters = { ...query, ...getScopeParameters(member), afterDueDate, afterId, limit: query.limit + 1 };
+  const rows = getPageStatement(database, hasRestrictedScope(member), ...filterNames).all(parameters);
+  return buildPage(rows, query.limit, (activity) => [activity.dueDate, activity.id]);
+}

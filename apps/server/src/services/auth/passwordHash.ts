@@ -1,0 +1,15 @@
+import { hash, verify } from "@node-rs/argon2";
+
+/** Uses the library's defaults: argon2id, 19 MiB, 2 iterations. */
+export function hashPassword(password: string): Promise<string> {
+  return hash(password);
+}
+
+/** Takes as long without a `passwordHash` as with one, so the response time does not reveal which users exist. */
+export async function verifyPassword(passwordHash: string | null | undefined, password: string): Promise<boolean> {
+  if (!passwordHash) {
+    await hashPassword(password);
+    return false;
+  }
+  return verify(passwordHash, password);
+}
