@@ -10,5 +10,6 @@ export interface SqliteConnection {
 }
 
 export interface SqliteAdapter {
-  openConnection(): Promise<SqliteConnection>;
+  /** Creates the database if it does not exist. The app opens each `fileName` once. */
+  openConnection(fileName: string): Promise<SqliteConnection>;
 }

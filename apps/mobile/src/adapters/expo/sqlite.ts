@@ -2,8 +2,6 @@ import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 
 import type { SqliteAdapter, SqlValue } from "../sqlite";
 
-const DATABASE_NAME = "ottempera.db";
-
 async function queryRows(database: SQLiteDatabase, sql: string, parameters: SqlValue[]): Promise<SqlValue[][]> {
   const statement = await database.prepareAsync(sql);
   try {
@@ -15,8 +13,8 @@ async function queryRows(database: SQLiteDatabase, sql: string, parameters: SqlV
 }
 
 export const sqlite: SqliteAdapter = {
-  async openConnection() {
-    const database = await openDatabaseAsync(DATABASE_NAME);
+  async openConnection(fileName) {
+    const database = await openDatabaseAsync(fileName);
     return {
       executeScript: (sql) => database.execAsync(sql),
       async runStatement(sql, parameters) {

@@ -1,0 +1,4 @@
+export * from "./cache";
+export * from "./drafts";
+export * from "./outbox";
+export * from "./settings";

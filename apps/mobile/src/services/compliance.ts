@@ -1,0 +1,55 @@
+import { listComplianceMonths, sumComplianceCounts, type CalendarDate, type ComplianceCounts } from "@ottempera/domain";
+import { and, between, count, eq, inArray, ne, sql } from "drizzle-orm";
+
+import { matchOptional } from "../database/cache";
+import { activities, processes } from "../database/schema";
+import type { QueryContext } from "./context";
+import { listRecords } from "./records";
+
+export interface MonthlyCompliance extends ComplianceCounts {
+  /** The first day of the month. */
+  month: CalendarDate;
+}
+
+export interface Compliance {
+  months: MonthlyCompliance[];
+  total: ComplianceCounts;
+  /** Disabled modules whose activities the figures leave out. */
+  omittedModuleKeys: string[];
+}
+
+/** Returns the on-time figures of legal obligations, for the whole organization or for one module. */
+export async function getCompliance(context: QueryContext, moduleKey?: string): Promise<Compliance> {
+  const { database, today } = context;
+  const monthDates = listComplianceMonths(today);
+  const obligationIds = database
+    .select({ id: processes.id })
+    .from(processes)
+    .where(and(eq(processes.type, "legal_obligation"), matchOptional(processes.moduleKey, moduleKey)));
+  const month = sql<CalendarDate>`substr(${activities.dueDate}, 1, 8) || '01'`;
+  const rows = await database
+    .select({
+      month,
+      dueCount: count(),
+      onTimeCount: sql<number>`sum(${activities.status} = 'done' and not ${activities.isLate})`,
+    })
+    .from(activities)
+    .where(
+      and(
+        between(activities.dueDate, monthDates[0] ?? today, today),
+        ne(activities.status, "cancelled"),
+        inArray(activities.processId, obligationIds),
+      ),
+    )
+    .groupBy(month);
+  const orgModules = moduleKey === undefined ? await listRecords(context, "orgModules") : [];
+  return {
+    months: monthDates.map(
+      (monthDate) => rows.find((row) => row.month === monthDate) ?? { month: monthDate, onTimeCount: 0, dueCount: 0 },
+    ),
+    total: sumComplianceCounts(rows),
+    omittedModuleKeys: orgModules
+      .filter((orgModule) => orgModule.hasHiddenActivities)
+      .map((orgModule) => orgModule.moduleKey),
+  };
+}

@@ -1,0 +1,61 @@
+import { ApiError, type CollectionName, type RecordByCollection } from "@ottempera/domain";
+import { and, isNull, type SQL } from "drizzle-orm";
+
+import { findCachedRecord, getCacheTable, isInList } from "../database/cache";
+import type { QueryContext } from "./context";
+
+/** Returns the record, archived or not; null when `id` is absent or outside the cache. */
+export async function findRecord<Name extends CollectionName>(
+  { database }: QueryContext,
+  collection: Name,
+  id: string | null | undefined,
+): Promise<RecordByCollection[Name] | null> {
+  return id ? findCachedRecord(database, collection, id) : null;
+}
+
+export async function getRecord<Name extends CollectionName>(
+  context: QueryContext,
+  collection: Name,
+  id: string,
+): Promise<RecordByCollection[Name]> {
+  const record = await findRecord(context, collection, id);
+  if (!record) {
+    throw new ApiError("not_found", `id=${id} is not in the cached ${collection}`);
+  }
+  return record;
+}
+
+async function selectRecords<Name extends CollectionName>(
+  { database }: QueryContext,
+  collection: Name,
+  condition: SQL | undefined,
+  limit: number = -1,
+): Promise<RecordByCollection[Name][]> {
+  const table = getCacheTable(collection);
+  const rows = await database
+    .select({ record: table.record })
+    .from(table)
+    .where(condition)
+    .orderBy(table.searchText, table.createdAt)
+    .limit(limit);
+  return rows.map((row) => row.record) as RecordByCollection[Name][];
+}
+
+/** Returns the unarchived records that match `condition`, by name and then by age. */
+export function listRecords<Name extends CollectionName>(
+  context: QueryContext,
+  collection: Name,
+  condition?: SQL,
+  limit?: number,
+): Promise<RecordByCollection[Name][]> {
+  return selectRecords(context, collection, and(isNull(getCacheTable(collection).archivedAt), condition), limit);
+}
+
+/** Returns the cached records among `ids`, archived or not, by name. */
+export function listRecordsByIds<Name extends CollectionName>(
+  context: QueryContext,
+  collection: Name,
+  ids: string[],
+): Promise<RecordByCollection[Name][]> {
+  return selectRecords(context, collection, isInList(getCacheTable(collection).id, ids));
+}

@@ -1,0 +1,78 @@
+import { getCalendarDate, type Membership } from "@ottempera/domain";
+import type { Mutex } from "async-mutex";
+import { countDistinct, inArray, sql } from "drizzle-orm";
+import isEqual from "fast-deep-equal";
+import type { StoreApi } from "zustand/vanilla";
+
+import type { Adapters } from "../adapters";
+import type { MemberClient } from "../api/memberClient";
+import { findCachedRecord } from "../database/cache";
+import type { Database, DatabaseFile } from "../database/connection";
+import { orgModules, outbox } from "../database/schema";
+import type { AccountState, Profile } from "../stores/accountStore";
+import { UNSENT_STATUSES } from "./outboxQueries";
+import { pullStateSetting } from "./pullState";
+
+/** One membership on one server. Its cache, outbox and drafts are in a database file of their own. */
+export interface Account extends DatabaseFile {
+  membership: Membership;
+  adapters: Adapters;
+  api: MemberClient;
+  store: StoreApi<AccountState>;
+  /** Held for the whole of a sync. */
+  syncMutex: Mutex;
+}
+
+async function readProfile({ membership, adapters }: Account, database: Database): Promise<Profile | null> {
+  const member = await findCachedRecord(database, "members", membership.memberId);
+  const organization = await findCachedRecord(database, "organizations", membership.orgId);
+  if (!member || !organization) {
+    return null;
+  }
+  const moduleRows = await database.select({ record: orgModules.record }).from(orgModules);
+  const enabledModuleKeys = moduleRows.filter(({ record }) => record.enabled).map(({ record }) => record.moduleKey);
+  return {
+    member,
+    organization,
+    enabledModuleKeys,
+    today: getCalendarDate(adapters.system.getCurrentTime(), organization.timeZone),
+  };
+}
+
+async function readStoredState(account: Account, database: Database): Promise<Partial<AccountState>> {
+  const { lastSyncedAt } = await pullStateSetting.read(database);
+  const [counts] = await database
+    .select({
+      pendingCount: countDistinct(outbox.actionId),
+      attentionCount: countDistinct(sql`case when ${outbox.status} = 'rejected' then ${outbox.actionId} end`),
+    })
+    .from(outbox)
+    .where(inArray(outbox.status, UNSENT_STATUSES));
+  const profile = lastSyncedAt === null ? null : await readProfile(account, database);
+  const previousProfile = account.store.getState().profile;
+  return { ...counts, lastSyncedAt, profile: isEqual(profile, previousProfile) ? previousProfile : profile };
+}
+
+/** Reads the stored state again, which notices a new day. Queries run again only if the profile changed. */
+export function refreshAccountState(account: Account): Promise<void> {
+  return account.runTransaction(async (database) => {
+    const storedState = await readStoredState(account, database);
+    account.store.setState(({ profile, cacheRevision }) => ({
+      ...storedState,
+      cacheRevision: storedState.profile === profile ? cacheRevision : cacheRevision + 1,
+    }));
+  });
+}
+
+/** Runs `callback` in a transaction and, once it is committed, has the screens query again. */
+export async function commitAccountChange<Result>(
+  account: Account,
+  callback: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const { result, storedState } = await account.runTransaction(async (database) => ({
+    result: await callback(database),
+    storedState: await readStoredState(account, database),
+  }));
+  account.store.setState(({ cacheRevision }) => ({ ...storedState, cacheRevision: cacheRevision + 1 }));
+  return result;
+}

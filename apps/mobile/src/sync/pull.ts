@@ -1,0 +1,69 @@
+import { COLLECTION_NAMES, type SyncResponse } from "@ottempera/domain";
+import { eq, lt } from "drizzle-orm";
+
+import { deleteRecords, getCacheTable, putRecords } from "../database/cache";
+import type { Database } from "../database/connection";
+import { outbox } from "../database/schema";
+import { commitAccountChange, type Account } from "./account";
+import { rebaseLocalChanges } from "./localChanges";
+import { pullStateSetting, type PullState } from "./pullState";
+
+const isSent = eq(outbox.status, "sent");
+
+async function deleteEarlierGenerations(database: Database, generation: number): Promise<void> {
+  for (const table of COLLECTION_NAMES.map(getCacheTable)) {
+    await database.delete(table).where(lt(table.generation, generation));
+  }
+}
+
+/** The page and its cursor commit together, so an interrupted pull resumes. A reset removes nothing before its last page. */
+async function applyPage(database: Database, page: SyncResponse, previousState: PullState, now: Date): Promise<void> {
+  const generation = page.resetReason ? previousState.generation + 1 : previousState.generation;
+  const isResetting = previousState.isResetting || page.resetReason !== null;
+  for (const collection of COLLECTION_NAMES) {
+    await putRecords(database, collection, page.records[collection], generation);
+    await deleteRecords(database, collection, page.removedIds[collection]);
+  }
+  if (!page.hasMore && isResetting) {
+    await deleteEarlierGenerations(database, generation);
+  }
+  if (!page.hasMore) {
+    // Push and pull never overlap, so the feed has now delivered the result of every sent item.
+    await database.update(outbox).set({ status: "confirmed" }).where(isSent);
+  }
+  await pullStateSetting.write(database, {
+    cursor: page.cursor,
+    generation,
+    isResetting: isResetting && page.hasMore,
+    isRestoreUnchecked: previousState.isRestoreUnchecked || page.resetReason === "database_restored",
+    lastSyncedAt: page.hasMore ? previousState.lastSyncedAt : now.toISOString(),
+  });
+}
+
+/** Returns true when the feed has more pages. */
+async function pullPage(account: Account): Promise<boolean> {
+  const state = await pullStateSetting.read(account.database);
+  const page = await account.api.sendRequest<SyncResponse>({
+    method: "GET",
+    path: "/sync",
+    query: { cursor: state.cursor },
+  });
+  const now = account.adapters.system.getCurrentTime();
+  if (page.cursor === state.cursor && (await account.database.$count(outbox, isSent)) === 0) {
+    // Nothing is new, so the screens need not query again.
+    await pullStateSetting.write(account.database, { ...state, lastSyncedAt: now.toISOString() });
+  } else {
+    await commitAccountChange(account, (database) =>
+      rebaseLocalChanges(database, () => applyPage(database, page, state, now)),
+    );
+  }
+  account.store.setState({ syncProgress: page.progress });
+  return page.hasMore;
+}
+
+export async function pullChanges(account: Account): Promise<void> {
+  let hasMore = true;
+  while (hasMore) {
+    hasMore = await pullPage(account);
+  }
+}

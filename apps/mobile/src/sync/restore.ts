@@ -1,0 +1,37 @@
+import { MAX_IDEMPOTENCY_KEYS_PER_LOOKUP, type IdempotencyKeyList } from "@ottempera/domain";
+
+import { isInList } from "../database/cache";
+import { outbox } from "../database/schema";
+import { commitAccountChange, type Account } from "./account";
+import { rebaseLocalChanges } from "./localChanges";
+import { listOutboxItems } from "./outboxQueries";
+import { pullStateSetting } from "./pullState";
+
+async function fetchMissingItemIds({ api, database }: Account): Promise<string[]> {
+  const itemIds = (await listOutboxItems(database, ["confirmed"])).map((item) => item.id);
+  const missingIds: string[] = [];
+  for (let offset = 0; offset < itemIds.length; offset += MAX_IDEMPOTENCY_KEYS_PER_LOOKUP) {
+    const body = { idempotencyKeys: itemIds.slice(offset, offset + MAX_IDEMPOTENCY_KEYS_PER_LOOKUP) };
+    const response = await api.sendRequest<IdempotencyKeyList>({ method: "POST", path: "/sync/missing-writes", body });
+    missingIds.push(...response.idempotencyKeys);
+  }
+  return missingIds;
+}
+
+/** After the server was restored from a backup, marks the confirmed items that it lost as needing attention. */
+export async function flagWritesLostInRestore(account: Account): Promise<void> {
+  const state = await pullStateSetting.read(account.database);
+  if (!state.isRestoreUnchecked) {
+    return;
+  }
+  const missingIds = await fetchMissingItemIds(account);
+  await commitAccountChange(account, (database) =>
+    rebaseLocalChanges(database, async () => {
+      await database
+        .update(outbox)
+        .set({ status: "rejected", rejection: { code: "lost_in_restore" }, savedVersion: null })
+        .where(isInList(outbox.id, missingIds));
+      await pullStateSetting.write(database, { ...state, isRestoreUnchecked: false });
+    }),
+  );
+}
