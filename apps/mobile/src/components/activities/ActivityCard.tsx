@@ -1,0 +1,54 @@
+import { getEffectiveStatus, isActivityFinished } from "@ottempera/domain";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { usePermission, useProfile } from "../../hooks/useAccount";
+import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useFormatter } from "../../hooks/useFormatter";
+import type { ActivitySummary } from "../../services/activities/list";
+import { RecordCard } from "../layout";
+import { Badge, StatusBadge } from "../ui";
+
+interface ActivityCardProps {
+  summary: ActivitySummary;
+  /** As the header of the detail screen, the card has no facts and opens nothing. */
+  isHeader?: boolean;
+}
+
+export function ActivityCard({
+  summary: { activity, assignee, site, needsReassignment },
+  isHeader = false,
+}: ActivityCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { today } = useProfile();
+  const { formatDate, formatRelativeDueDate } = useFormatter();
+  const canReassign = usePermission("work.reassign");
+
+  const headerProps = {
+    title: activity.title,
+    reference: isActivityFinished(activity)
+      ? t("common.due.onDate", { date: formatDate(activity.dueDate) })
+      : formatRelativeDueDate(activity.dueDate),
+    badges: (
+      <>
+        {needsReassignment && canReassign && <Badge label={t("common.reassignNeeded")} tone="warning" />}
+        {activity.isLate && <StatusBadge status="late" />}
+        <StatusBadge status={getEffectiveStatus(activity, today)} />
+      </>
+    ),
+  };
+  return isHeader ? (
+    <RecordCard {...headerProps} />
+  ) : (
+    <RecordCard
+      {...headerProps}
+      facts={[
+        { icon: "badge", text: activity.subjectName },
+        { icon: "place", text: site?.name },
+        { icon: "person-outline", text: assignee?.displayName },
+      ]}
+      onPress={() => navigation.navigate("ActivityDetail", { activityId: activity.id })}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+export const navigation = {
+  dashboard: "Dashboard",
+  processes: "Processes",
+  activities: "Activities",
+  approvals: "Approvals",
+  sites: "Sites",
+  assets: "Assets",
+  nonConformities: "Non-conformities",
+  auditLog: "Audit log",
+  controls: "231 controls",
+  organization: "Organisation",
+  modules: "Modules",
+  templates: "Process templates",
+  dataTransfer: "Import and export",
+  settings: "Settings",
+  complianceSection: "Compliance",
+  administrationSection: "Administration",
+};

@@ -1,0 +1,3 @@
+import type { nonConformities as english } from "../en/nonConformities";
+
+export const nonConformities: typeof english = { errors: {} };
