@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { hashSync } from "@node-rs/argon2";
 
+import { createApiClient } from "./apiClient";
 import { runTransaction } from "../../apps/server/src/core/transaction";
 import { auditEvents } from "../../apps/server/src/models";
 import { storePasswordHash } from "../../apps/server/src/services/auth/passwords";
@@ -11,7 +12,6 @@ import { createOrganization } from "../../apps/server/src/services/organization/
 import { runSystemWrite } from "../../apps/server/src/services/organization/system";
 import { createInMemoryApi } from "../../dev/fakes/inMemoryApi";
 import { TEST_PASSWORD } from "../../dev/logins";
-import { createApiClient } from "./apiClient";
 
 // The lowest Argon2 cost keeps sign-in fast in tests.
 const TEST_PASSWORD_HASH = hashSync(TEST_PASSWORD, { memoryCost: 8, timeCost: 1 });

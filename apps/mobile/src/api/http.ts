@@ -1,8 +1,8 @@
 import axios from "axios";
 
 import type { Adapters } from "../adapters";
-import type { DownloadRequest } from "../adapters/downloads";
 import { convertErrorResponse, NetworkError } from "./errors";
+import type { DownloadRequest } from "../adapters/downloads";
 
 /** For an upload or a download, the time without progress. */
 const REQUEST_TIMEOUT_MS = 20_000;

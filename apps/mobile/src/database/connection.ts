@@ -1,8 +1,8 @@
 import { Mutex } from "async-mutex";
 import { drizzle, type AsyncRemoteCallback, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
-import type { SqliteAdapter, SqliteConnection } from "../adapters/sqlite";
 import migrations from "./migrations.json";
+import type { SqliteAdapter, SqliteConnection } from "../adapters/sqlite";
 
 export type Database = SqliteRemoteDatabase;
 
@@ -11,6 +11,11 @@ export interface DatabaseFile {
   database: Database;
   /** `callback` must use the database that it receives; the outer one would wait for the transaction forever. */
   runTransaction<Result>(callback: (database: Database) => Promise<Result>): Promise<Result>;
+}
+
+function createDatabase(executeQuery: AsyncRemoteCallback): Database {
+  // The proxy driver reads `casing` from its third argument only.
+  return drizzle(executeQuery, undefined, { casing: "snake_case" });
 }
 
 async function runAtomically<Result>(connection: SqliteConnection, callback: () => Promise<Result>): Promise<Result> {
@@ -58,9 +63,9 @@ export async function openDatabaseFile(sqlite: SqliteAdapter, fileName: string):
     return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
   };
   const mutex = new Mutex();
-  const transactionDatabase = drizzle(executeQuery, { casing: "snake_case" });
+  const transactionDatabase = createDatabase(executeQuery);
   return {
-    database: drizzle((...query) => mutex.runExclusive(() => executeQuery(...query)), { casing: "snake_case" }),
+    database: createDatabase((...query) => mutex.runExclusive(() => executeQuery(...query))),
     runTransaction: (callback) =>
       mutex.runExclusive(() => runAtomically(connection, () => callback(transactionDatabase))),
   };

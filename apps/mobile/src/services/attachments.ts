@@ -9,12 +9,12 @@ import {
 } from "@ottempera/domain";
 import { and, eq, isNotNull } from "drizzle-orm";
 
+import type { CommandContext, QueryContext, ServerContext } from "./context";
+import { listRecords } from "./records";
 import type { StoredFile } from "../adapters/files";
 import type { PickedFile } from "../adapters/mediaPicker";
 import { attachments, outbox } from "../database/schema";
 import { enqueueCreate, enqueueUpdate } from "../sync/enqueue";
-import type { CommandContext, QueryContext, ServerContext } from "./context";
-import { listRecords } from "./records";
 
 const MAX_FILE_NAME_LENGTH = 120;
 
@@ -91,8 +91,4 @@ export async function getAttachmentUri(
   return (
     adapters.downloads.findCachedUri(cachePath) ?? api.downloadFile({ path: `/attachments/${id}/content`, cachePath })
   );
-}
-
-export async function shareAttachment(context: ServerContext, attachment: Attachment): Promise<void> {
-  await context.adapters.system.shareFile(await getAttachmentUri(context, attachment), attachment.mime);
 }

@@ -1,10 +1,10 @@
 import { listComplianceMonths, sumComplianceCounts, type CalendarDate, type ComplianceCounts } from "@ottempera/domain";
 import { and, between, count, eq, inArray, ne, sql } from "drizzle-orm";
 
-import { matchOptional } from "../database/cache";
-import { activities, processes } from "../database/schema";
 import type { QueryContext } from "./context";
 import { listRecords } from "./records";
+import { matchOptional } from "../database/cache";
+import { activities, processes } from "../database/schema";
 
 export interface MonthlyCompliance extends ComplianceCounts {
   /** The first day of the month. */

@@ -1,4 +1,7 @@
-import { activities, processes } from "../database/schema";
+import type { CollectionName } from "@ottempera/domain";
+import { isNull } from "drizzle-orm";
+
+import { getCacheTable } from "../database/cache";
 import { countActivities, listActivities, type ActivitySummary } from "./activities/list";
 import { countInboxRequests } from "./approvals/list";
 import { getCompliance, type Compliance } from "./compliance";
@@ -10,6 +13,7 @@ const URGENT_ACTIVITY_COUNT = 5;
 export interface Dashboard {
   hasActivities: boolean;
   hasProcesses: boolean;
+  hasSites: boolean;
   overdueCount: number;
   dueSoonCount: number;
   pendingApprovalCount: number;
@@ -18,11 +22,16 @@ export interface Dashboard {
   urgentActivities: ActivitySummary[];
 }
 
+async function hasRecords({ database }: QueryContext, collection: CollectionName): Promise<boolean> {
+  const table = getCacheTable(collection);
+  return (await database.select({ id: table.id }).from(table).where(isNull(table.archivedAt)).limit(1)).length > 0;
+}
+
 export async function getDashboard(context: QueryContext): Promise<Dashboard> {
-  const { database } = context;
   return {
-    hasActivities: (await database.select({ id: activities.id }).from(activities).limit(1)).length > 0,
-    hasProcesses: (await database.select({ id: processes.id }).from(processes).limit(1)).length > 0,
+    hasActivities: await hasRecords(context, "activities"),
+    hasProcesses: await hasRecords(context, "processes"),
+    hasSites: await hasRecords(context, "sites"),
     overdueCount: await countActivities(context, { view: "overdue" }),
     dueSoonCount: await countActivities(context, { view: "due_soon" }),
     pendingApprovalCount: await countInboxRequests(context),

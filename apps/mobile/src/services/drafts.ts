@@ -1,7 +1,7 @@
 import { desc, eq } from "drizzle-orm";
 
-import { drafts, type DraftRoute } from "../database/schema";
 import type { QueryContext } from "./context";
+import { drafts, type DraftRoute } from "../database/schema";
 
 /** `purpose` separates the drafts of one screen, such as its form and its open photo picker. */
 export interface DraftLocation {

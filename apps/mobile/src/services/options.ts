@@ -2,11 +2,11 @@
 import { hasPermission, listAncestorUnitIds, type Permission } from "@ottempera/domain";
 import { and } from "drizzle-orm";
 
+import type { QueryContext } from "./context";
+import { listRecords, listRecordsByIds } from "./records";
 import { matchOptional } from "../database/cache";
 import { assets, members, processes, sites, units } from "../database/schema";
 import { matchSearch } from "../database/search";
-import type { QueryContext } from "./context";
-import { listRecords, listRecordsByIds } from "./records";
 
 export interface Option<Value extends string = string> {
   value: Value;

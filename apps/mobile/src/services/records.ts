@@ -1,8 +1,8 @@
 import { ApiError, type CollectionName, type RecordByCollection } from "@ottempera/domain";
 import { and, isNull, type SQL } from "drizzle-orm";
 
-import { findCachedRecord, getCacheTable, isInList } from "../database/cache";
 import type { QueryContext } from "./context";
+import { findCachedRecord, getCacheTable, isInList } from "../database/cache";
 
 /** Returns the record, archived or not; null when `id` is absent or outside the cache. */
 export async function findRecord<Name extends CollectionName>(

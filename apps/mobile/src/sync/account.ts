@@ -5,13 +5,13 @@ import isEqual from "fast-deep-equal";
 import type { StoreApi } from "zustand/vanilla";
 
 import type { Adapters } from "../adapters";
+import { UNSENT_STATUSES } from "./outboxQueries";
+import { pullStateSetting } from "./pullState";
 import type { MemberClient } from "../api/memberClient";
 import { findCachedRecord } from "../database/cache";
 import type { Database, DatabaseFile } from "../database/connection";
 import { orgModules, outbox } from "../database/schema";
 import type { AccountState, Profile } from "../stores/accountStore";
-import { UNSENT_STATUSES } from "./outboxQueries";
-import { pullStateSetting } from "./pullState";
 
 /** One membership on one server. Its cache, outbox and drafts are in a database file of their own. */
 export interface Account extends DatabaseFile {

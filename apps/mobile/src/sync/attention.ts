@@ -1,12 +1,12 @@
 // What the user can do with a rejected item. To correct one, they edit its record: see `amendRejectedItem`.
 import { eq, inArray } from "drizzle-orm";
 
-import type { Database } from "../database/connection";
-import { outbox, type OutboxItem } from "../database/schema";
 import { collectLinkedItems, dependsOnItem } from "./dependencies";
 import type { OutboxContext } from "./enqueue";
 import { rebaseLocalChanges } from "./localChanges";
 import { listOutboxItems, UNSENT_STATUSES } from "./outboxQueries";
+import type { Database } from "../database/connection";
+import { outbox, type OutboxItem } from "../database/schema";
 
 /** Returns the rejected item at `position` and the items that make no sense without it. */
 export async function listItemsToDiscard(database: Database, position: number): Promise<OutboxItem[]> {

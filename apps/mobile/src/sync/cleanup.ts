@@ -2,11 +2,11 @@ import { COLLECTION_NAMES } from "@ottempera/domain";
 import { subDays } from "date-fns";
 import { and, eq, isNotNull, lt, notInArray } from "drizzle-orm";
 
-import { getCacheTable } from "../database/cache";
-import { drafts, outbox, serverCopies } from "../database/schema";
 import { commitAccountChange, type Account } from "./account";
 import { UNSENT_STATUSES } from "./outboxQueries";
 import { pullStateSetting } from "./pullState";
+import { getCacheTable } from "../database/cache";
+import { drafts, outbox, serverCopies } from "../database/schema";
 
 /** How long a confirmed item and its file stay available for resending after a server restore. */
 const CONFIRMED_ITEM_RETENTION_DAYS = 14;

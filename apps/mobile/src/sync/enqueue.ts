@@ -9,10 +9,10 @@ import {
 import { and, eq, inArray, isNotNull } from "drizzle-orm";
 
 import type { Adapters } from "../adapters";
-import type { Database } from "../database/connection";
-import { outbox, type LocalChange, type OutboxItem } from "../database/schema";
 import { applyLocalChanges, rebaseLocalChanges } from "./localChanges";
 import { UNSENT_STATUSES } from "./outboxQueries";
+import type { Database } from "../database/connection";
+import { outbox, type LocalChange, type OutboxItem } from "../database/schema";
 
 export interface OutboxContext {
   database: Database;

@@ -1,9 +1,9 @@
 // Invariant: a cached record equals the server's copy with the unconfirmed outbox items applied in order.
 // Server copies come from pulls alone, never from the response to a write, which can be an old one replayed.
+import { listOutboxItems } from "./outboxQueries";
 import { deleteRecords, findCachedRecord, putRecords } from "../database/cache";
 import type { Database } from "../database/connection";
 import { serverCopies, type OutboxItem } from "../database/schema";
-import { listOutboxItems } from "./outboxQueries";
 
 export async function applyLocalChanges(
   database: Database,

@@ -1,12 +1,12 @@
 import { COLLECTION_NAMES, type SyncResponse } from "@ottempera/domain";
 import { eq, lt } from "drizzle-orm";
 
-import { deleteRecords, getCacheTable, putRecords } from "../database/cache";
-import type { Database } from "../database/connection";
-import { outbox } from "../database/schema";
 import { commitAccountChange, type Account } from "./account";
 import { rebaseLocalChanges } from "./localChanges";
 import { pullStateSetting, type PullState } from "./pullState";
+import { deleteRecords, getCacheTable, putRecords } from "../database/cache";
+import type { Database } from "../database/connection";
+import { outbox } from "../database/schema";
 
 const isSent = eq(outbox.status, "sent");
 

@@ -1,11 +1,11 @@
 import { and, eq, gt } from "drizzle-orm";
 
-import { isRejection } from "../api/errors";
-import type { ApiRequest } from "../api/http";
-import { outbox, type OutboxItem, type Rejection } from "../database/schema";
 import { commitAccountChange, type Account } from "./account";
 import { dependsOnItem } from "./dependencies";
 import { findNextUnsentItem } from "./outboxQueries";
+import { isRejection } from "../api/errors";
+import type { ApiRequest } from "../api/http";
+import { outbox, type OutboxItem, type Rejection } from "../database/schema";
 
 function buildRequest({ adapters }: Account, { id, method, path, body, file, version }: OutboxItem): ApiRequest {
   const request = { method, path, headers: { "Idempotency-Key": id } };

@@ -1,11 +1,11 @@
 import { MAX_IDEMPOTENCY_KEYS_PER_LOOKUP, type IdempotencyKeyList } from "@ottempera/domain";
 
-import { isInList } from "../database/cache";
-import { outbox } from "../database/schema";
 import { commitAccountChange, type Account } from "./account";
 import { rebaseLocalChanges } from "./localChanges";
 import { listOutboxItems } from "./outboxQueries";
 import { pullStateSetting } from "./pullState";
+import { isInList } from "../database/cache";
+import { outbox } from "../database/schema";
 
 async function fetchMissingItemIds({ api, database }: Account): Promise<string[]> {
   const itemIds = (await listOutboxItems(database, ["confirmed"])).map((item) => item.id);

@@ -1,8 +1,8 @@
-import { NetworkError } from "../api/errors";
 import { refreshAccountState, type Account } from "./account";
 import { pullChanges } from "./pull";
 import { pushOutbox } from "./push";
 import { flagWritesLostInRestore } from "./restore";
+import { NetworkError } from "../api/errors";
 
 const queuedSyncByAccount = new WeakMap<Account, Promise<void>>();
 

@@ -2,13 +2,13 @@ import { emailSchema, languageSchema, nameSchema, timeZoneSchema } from "@ottemp
 import type { Command } from "commander";
 import { z } from "zod";
 
+import type { CommandEnvironment } from "./environment";
 import { readHttpConfig } from "../core/config";
 import { systemClock } from "../core/context";
 import { openDataDirectory } from "../core/dataDirectory";
 import { runTransaction } from "../core/transaction";
 import { createPasswordLink } from "../services/auth/passwordLinks";
 import { createOrganization } from "../services/organization/creation";
-import type { CommandEnvironment } from "./environment";
 
 const optionsSchema = z.object({
   name: nameSchema,

@@ -1,9 +1,9 @@
 import type { Member, Organization } from "@ottempera/domain";
 
-import type { FileStorage } from "../adapters/fileStorage";
-import type { Mailer } from "../adapters/mailer";
 import type { HttpConfig } from "./config";
 import type { Database } from "./database";
+import type { FileStorage } from "../adapters/fileStorage";
+import type { Mailer } from "../adapters/mailer";
 
 export interface Clock {
   getCurrentTime(): Date;

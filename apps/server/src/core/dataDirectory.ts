@@ -1,8 +1,8 @@
 import { mkdirSync } from "node:fs";
 import { join } from "node:path";
 
-import { createDiskFileStorage, type FileStorage } from "../adapters/fileStorage";
 import { openDatabase, type Database } from "./database";
+import { createDiskFileStorage, type FileStorage } from "../adapters/fileStorage";
 
 const DATABASE_FILE_NAME = "ottempera.sqlite";
 const ATTACHMENTS_DIRECTORY_NAME = "attachments";

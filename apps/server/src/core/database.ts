@@ -19,8 +19,9 @@ function applyMigrations(connection: Sqlite.Database, migrationsDirectory: strin
   connection.pragma(`user_version = ${migrations.length}`);
 }
 
-export function openDatabase(filePath: string, migrationsDirectory: string): Database {
-  const connection = new Sqlite(filePath);
+/** `source` is a file path, `:memory:` or a serialized database. */
+export function openDatabase(source: string | Buffer, migrationsDirectory: string): Database {
+  const connection = new Sqlite(source);
   connection.pragma("journal_mode = WAL");
   // better-sqlite3 opens an existing WAL file with NORMAL, which can lose a commit on power failure.
   connection.pragma("synchronous = FULL");

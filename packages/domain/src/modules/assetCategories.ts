@@ -1,6 +1,6 @@
-import type { Language } from "../schemas/common";
 import { MODULES } from "./catalog";
 import type { AssetCategory } from "./schemas";
+import type { Language } from "../schemas/common";
 
 const categoriesByKey = new Map(
   MODULES.flatMap((manifest) => manifest.assetCategories).map((category) => [category.key, category]),

@@ -14,7 +14,7 @@ async function queryRows(database: SQLiteDatabase, sql: string, parameters: SqlV
 
 export const sqlite: SqliteAdapter = {
   async openConnection(fileName) {
-    const database = await openDatabaseAsync(fileName);
+    const database = await openDatabaseAsync(fileName, { useNewConnection: true });
     return {
       executeScript: (sql) => database.execAsync(sql),
       async runStatement(sql, parameters) {

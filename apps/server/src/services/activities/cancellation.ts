@@ -1,9 +1,9 @@
 import type { Activity, CancelActivityRequest } from "@ottempera/domain";
 
-import type { AuditedContext, WriteContext } from "../../core/context";
-import { updateRecord } from "../../core/recordWrites";
 import { getPerformableActivity } from "./editing";
 import { createNextOccurrence } from "./recurrence";
+import type { AuditedContext, WriteContext } from "../../core/context";
+import { updateRecord } from "../../core/recordWrites";
 
 /** Cancels the unfinished `activity`. The caller has authorized the change. */
 export function cancelOccurrence(

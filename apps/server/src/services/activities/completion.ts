@@ -6,11 +6,11 @@ import {
   type CompleteActivityRequest,
 } from "@ottempera/domain";
 
+import { getPerformableActivity } from "./editing";
+import { createNextOccurrence } from "./recurrence";
 import type { WriteContext } from "../../core/context";
 import { getLinkedRecord, listRecords } from "../../core/recordQueries";
 import { updateRecord } from "../../core/recordWrites";
-import { getPerformableActivity } from "./editing";
-import { createNextOccurrence } from "./recurrence";
 
 export function completeActivity(
   context: WriteContext,

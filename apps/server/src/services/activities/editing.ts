@@ -12,10 +12,10 @@ import {
   type UpdateActivityRequest,
 } from "@ottempera/domain";
 
+import { assertAssignable, resolveSiteId } from "./references";
 import type { AuditedContext, WriteContext } from "../../core/context";
 import { getRecord, getUnarchivedRecord } from "../../core/recordQueries";
 import { insertRecord, updateRecord } from "../../core/recordWrites";
-import { assertAssignable, resolveSiteId } from "./references";
 
 export function createActivity(context: AuditedContext, request: CreateActivityRequest): Activity {
   const process = getUnarchivedRecord(context, "processes", request.processId);

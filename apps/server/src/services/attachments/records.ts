@@ -9,10 +9,10 @@ import {
   type CreateAttachmentRequest,
 } from "@ottempera/domain";
 
+import type { StoredContent } from "./content";
 import type { ReadContext, WriteContext } from "../../core/context";
 import { getRecord, getUnarchivedRecord, listRecords } from "../../core/recordQueries";
 import { archiveRecord, insertRecord } from "../../core/recordWrites";
-import type { StoredContent } from "./content";
 
 export function listAttachments(context: ReadContext, { ownerType, ownerId }: AttachmentOwnerReference): Attachment[] {
   const owner = getRecord(context, COLLECTION_BY_OWNER_TYPE[ownerType], ownerId);

@@ -1,10 +1,10 @@
 import { ApiError, type Member, type Organization } from "@ottempera/domain";
 import { and, eq, gt, sql } from "drizzle-orm";
 
-import { cacheStatement, type Database } from "../../core/database";
-import { members, organizations, sessionTokens } from "../../models";
 import { hashToken } from "./tokens";
 import { membershipColumns } from "./users";
+import { cacheStatement, type Database } from "../../core/database";
+import { members, organizations, sessionTokens } from "../../models";
 
 export interface Session {
   sessionId: string;

@@ -2,10 +2,10 @@ import { ApiError } from "@ottempera/domain";
 import { addHours } from "date-fns";
 import { and, eq, gt } from "drizzle-orm";
 
+import { generateToken, hashToken } from "./tokens";
 import type { Transaction } from "../../core/context";
 import type { Database } from "../../core/database";
 import { passwordTokens } from "../../models";
-import { generateToken, hashToken } from "./tokens";
 
 const LIFETIME_HOURS_BY_PURPOSE = { invitation: 7 * 24, reset: 1 };
 

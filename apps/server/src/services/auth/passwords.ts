@@ -1,16 +1,16 @@
 import { ApiError, type ChangePasswordRequest, type SetPasswordRequest } from "@ottempera/domain";
 import { and, eq, ne } from "drizzle-orm";
 
+import type { Session } from "./authentication";
+import { hashPassword, verifyPassword } from "./passwordHash";
+import { getLinkUserId } from "./passwordLinks";
+import { findUserByEmail, listUserMemberships } from "./users";
 import type { Dependencies, Transaction } from "../../core/context";
 import { updateRecord } from "../../core/recordWrites";
 import { runTransaction } from "../../core/transaction";
 import { passwordTokens, sessionTokens, users } from "../../models";
 import { buildResetMail } from "../mail/accountMails";
 import { queueMail } from "../mail/queue";
-import type { Session } from "./authentication";
-import { hashPassword, verifyPassword } from "./passwordHash";
-import { getLinkUserId } from "./passwordLinks";
-import { findUserByEmail, listUserMemberships } from "./users";
 
 /** Stores `passwordHash`, and revokes the user's links and every session except `retainedSessionId`. */
 export function storePasswordHash(

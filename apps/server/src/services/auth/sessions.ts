@@ -4,12 +4,12 @@ import { ApiError, type LoginRequest, type LoginResponse } from "@ottempera/doma
 import { addDays, addMinutes } from "date-fns";
 import { and, eq, lte, ne } from "drizzle-orm";
 
-import type { Dependencies, Transaction } from "../../core/context";
-import { runTransaction } from "../../core/transaction";
-import { sessionTokens } from "../../models";
 import { verifyPassword } from "./passwordHash";
 import { generateToken, hashToken } from "./tokens";
 import { findUserByEmail, listUserMemberships } from "./users";
+import type { Dependencies, Transaction } from "../../core/context";
+import { runTransaction } from "../../core/transaction";
+import { sessionTokens } from "../../models";
 
 const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
 const REFRESH_TOKEN_LIFETIME_DAYS = 90;

@@ -2,10 +2,10 @@
 import type { AuditDiff, CalendarDate, CollectionName, EntityType } from "@ottempera/domain";
 import { and, eq, gt, gte, inArray, lt, lte, sql } from "drizzle-orm";
 
+import type { SequenceRange, SyncContext } from "./cacheQueries";
 import { cacheStatement } from "../../core/database";
 import { isInJsonArray } from "../../core/placeholders";
 import { activities, attachments, auditEvents, surveys } from "../../models";
-import type { SequenceRange, SyncContext } from "./cacheQueries";
 
 export type Candidates = [collection: CollectionName, ids: string[]][];
 

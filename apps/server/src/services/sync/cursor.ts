@@ -1,10 +1,10 @@
 import type { SyncResponse } from "@ottempera/domain";
 import { z } from "zod";
 
+import type { SyncContext } from "./cacheQueries";
 import { CHAIN_START, findEventHash, type ChainPosition } from "../../core/auditChain";
 import { decodeCursor } from "../../core/paging";
 import { getScopeVersion } from "../../core/scopeVersion";
-import type { SyncContext } from "./cacheQueries";
 
 const syncCursorSchema = z.object({
   /** The device has every change up to this audit event. */

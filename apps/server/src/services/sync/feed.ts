@@ -6,10 +6,6 @@ import {
   type SyncResponse,
 } from "@ottempera/domain";
 
-import { findEventHash, getChainHead } from "../../core/auditChain";
-import type { ReadContext } from "../../core/context";
-import { encodeCursor } from "../../core/paging";
-import { hasRestrictedScope } from "../../core/scope";
 import {
   getRetentionDate,
   listChangedRecords,
@@ -25,6 +21,10 @@ import {
   type Candidates,
 } from "./candidates";
 import { resolveCursor } from "./cursor";
+import { findEventHash, getChainHead } from "../../core/auditChain";
+import type { ReadContext } from "../../core/context";
+import { encodeCursor } from "../../core/paging";
+import { hasRestrictedScope } from "../../core/scope";
 
 // A page grows one range at a time until it is full. The range limit bounds the time of a request whose ranges are
 // mostly outside the member's scope.

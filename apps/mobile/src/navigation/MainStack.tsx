@@ -1,0 +1,43 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ComponentType, ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppHeader } from "./AppHeader";
+import { routes, type RouteParams } from "./routes";
+import { SyncBanner } from "../components/layout";
+import { Column } from "../components/ui";
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+/** The screens that resolve rejected changes need no banner that leads to them. */
+const ATTENTION_ROUTE_NAMES: string[] = ["PendingChanges", "Conflict"];
+
+/** One stack holds every screen, so any record can link to any other and Back retraces the path. */
+export function MainStack(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Stack.Navigator
+      initialRouteName="Dashboard"
+      screenOptions={{ header: (props) => <AppHeader {...props} /> }}
+      screenLayout={({ route, navigation, children }) => (
+        <Column isFlexible testID={`screen-${route.name}`}>
+          <SyncBanner
+            onOpenPendingChanges={
+              ATTENTION_ROUTE_NAMES.includes(route.name) ? undefined : () => navigation.navigate("PendingChanges")
+            }
+          />
+          {children}
+        </Column>
+      )}
+    >
+      {Object.entries(routes).map(([name, { component, titleKey }]) => (
+        <Stack.Screen
+          key={name}
+          name={name as keyof RouteParams}
+          component={component as ComponentType}
+          options={{ title: t(titleKey) }}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,55 @@
+import { canPerformActivity, isActivityFinished } from "@ottempera/domain";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ActivityCard } from "../../components/activities/ActivityCard";
+import { AttachmentSection } from "../../components/attachments/AttachmentSection";
+import { Page, QueryView } from "../../components/layout";
+import { Notice } from "../../components/ui";
+import { useProfile } from "../../hooks/useAccount";
+import { useErrorMessage } from "../../hooks/useErrorMessage";
+import { useCacheQuery } from "../../hooks/useQueries";
+import { getActivityDetail, type ActivityDetail } from "../../services/activities/detail";
+import type { ScreenProps } from "../routeTypes";
+import { DetailsSection, OutcomeSection } from "./ActivityFacts";
+import { ActivityMenu } from "./ActivityMenu";
+import { ChecklistSection } from "./ChecklistSection";
+import { CompleteButton } from "./CompleteButton";
+
+function ActivityDetailView({ detail }: { detail: ActivityDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { member } = useProfile();
+  const getErrorMessage = useErrorMessage();
+  const { activity, attachments, completionBlockers } = detail;
+  const isFinished = isActivityFinished(activity);
+  const isPerformable = !isFinished && canPerformActivity(member, activity);
+
+  // The list of blockers is in the footer: above the checklist, each change to it would move the rows under the thumb.
+  const footer = isPerformable && (
+    <>
+      <Notice tone="warning" messages={completionBlockers.map(getErrorMessage)} />
+      <CompleteButton detail={detail} />
+    </>
+  );
+  return (
+    <Page footer={footer}>
+      <ActivityMenu activity={activity} />
+      <ActivityCard summary={detail} isHeader />
+      {isFinished && <OutcomeSection detail={detail} />}
+      <ChecklistSection activity={activity} isEditable={isPerformable} />
+      <AttachmentSection
+        title={t("activities.evidence")}
+        ownerType="activity"
+        owner={activity}
+        attachments={attachments}
+      />
+      <DetailsSection detail={detail} />
+    </Page>
+  );
+}
+
+export function ActivityDetailScreen({ route }: ScreenProps<"ActivityDetail">): ReactElement {
+  const { activityId } = route.params;
+  const query = useCacheQuery(["getActivityDetail", activityId], (context) => getActivityDetail(context, activityId));
+  return <QueryView query={query}>{(detail) => <ActivityDetailView detail={detail} />}</QueryView>;
+}

@@ -1,0 +1,9 @@
+import type { RouteTable } from "../routeTypes";
+
+export type ModuleRouteParams = {
+  ModuleList: undefined;
+  ModuleHome: { moduleKey: string };
+  ObligationDetail: { obligationKey: string };
+};
+
+export const moduleRoutes: RouteTable<ModuleRouteParams> = {};

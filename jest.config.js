@@ -1,0 +1,29 @@
+// Packages that publish JSX, Flow or ES modules only.
+const TRANSFORMED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@gluestack-ui",
+  "@legendapp",
+  "@shopify/flash-list",
+  "yaml",
+];
+
+export default {
+  testTimeout: 180_000,
+  projects: ["ios", "android"].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/{apps,tests}/**/*.test.tsx"],
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/tests/support/jestSetup.ts"],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`,
+      "/node_modules/react-native-(reanimated|worklets)/plugin/",
+      "/node_modules/@react-native/babel-preset/",
+    ],
+  })),
+};
