@@ -13,3 +13,6 @@ export const TEST_EMAIL_BY_ROLE: Record<Role, string> = {
 
 /** The admin of an organization that has no data. */
 export const NEW_ADMIN_EMAIL = "new.admin@example.com";
+
+/** A member of two organizations. */
+export const CONSULTANT_EMAIL = "consultant@example.com";

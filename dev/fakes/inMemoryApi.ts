@@ -19,18 +19,18 @@ export interface InMemoryApi extends Dependencies {
 export interface InMemoryApiOptions {
   now: string | Date;
   environment?: Record<string, string>;
-  /** A database file to use instead of an empty in-memory database. */
-  databasePath?: string;
+  /** A file path or a serialized database, instead of an empty in-memory database. */
+  databaseSource?: string | Buffer;
 }
 
 export async function createInMemoryApi({
   now,
   environment,
-  databasePath = ":memory:",
+  databaseSource = ":memory:",
 }: InMemoryApiOptions): Promise<InMemoryApi> {
   const dependencies = {
     config: readHttpConfig({ PUBLIC_URL: "https://ottempera.example.com", LOG_LEVEL: "error", ...environment }),
-    database: openDatabase(databasePath, SERVER_MIGRATIONS_DIRECTORY),
+    database: openDatabase(databaseSource, SERVER_MIGRATIONS_DIRECTORY),
     clock: createFakeClock(now),
     fileStorage: createFakeFileStorage(),
     mailer: createFakeMailer(),

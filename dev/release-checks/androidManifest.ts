@@ -1,8 +1,9 @@
 // Covers the manifests of the app and its npm packages. Those of Maven dependencies merge only in a Gradle build.
-import configPlugins from "expo/config-plugins";
 import assert from "node:assert/strict";
 import { existsSync } from "node:fs";
 import path from "node:path";
+
+import configPlugins from "expo/config-plugins";
 
 import { runExpo } from "./expoCli";
 import { MOBILE_DIRECTORY } from "./paths";

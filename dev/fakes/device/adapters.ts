@@ -1,4 +1,3 @@
-import type { Adapters } from "../../../apps/mobile/src/adapters";
 import { createFakeDownloads } from "./downloads";
 import { createFakeFileSystem } from "./fileSystem";
 import { createFakeLocation } from "./location";
@@ -7,6 +6,7 @@ import { createFakeNetwork } from "./network";
 import { createFakeNotifications } from "./notifications";
 import { createFakeSecureStore } from "./secureStore";
 import { createFakeSystem } from "./system";
+import type { Adapters } from "../../../apps/mobile/src/adapters";
 
 export interface FakeAdapters {
   downloads: ReturnType<typeof createFakeDownloads>;

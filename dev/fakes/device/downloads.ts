@@ -1,7 +1,7 @@
 import axios, { type AxiosAdapter } from "axios";
 
-import type { DownloadsAdapter } from "../../../apps/mobile/src/adapters/downloads";
 import { decodeBase64, encodeDataUri } from "./dataUri";
+import type { DownloadsAdapter } from "../../../apps/mobile/src/adapters/downloads";
 
 export interface FakeDownloads extends DownloadsAdapter {
   readBytes(uri: string): Uint8Array;

@@ -1,6 +1,6 @@
+import { encodeDataUri } from "./dataUri";
 import type { FilesAdapter } from "../../../apps/mobile/src/adapters/files";
 import type { PickedFile } from "../../../apps/mobile/src/adapters/mediaPicker";
-import { encodeDataUri } from "./dataUri";
 
 export interface FakeFileSystem extends FilesAdapter {
   addTemporaryFile(fileName: string, bytes: Uint8Array): PickedFile;

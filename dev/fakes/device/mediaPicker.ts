@@ -1,6 +1,6 @@
-import type { MediaPickerAdapter, PickedFile } from "../../../apps/mobile/src/adapters/mediaPicker";
 import type { FakeFileSystem } from "./fileSystem";
 import { SAMPLE_JPEG_BYTES, SAMPLE_PDF_BYTES } from "./sampleFiles";
+import type { MediaPickerAdapter, PickedFile } from "../../../apps/mobile/src/adapters/mediaPicker";
 
 interface SourceFile {
   fileName: string;

@@ -1,0 +1,51 @@
+import { CONSULTANT_EMAIL, NEW_ADMIN_EMAIL, TEST_EMAIL_BY_ROLE } from "../../logins";
+import type { Scene } from "../driver";
+
+export const coreScenes: Record<string, Scene> = {
+  async "core-sign-in"({ t, pressControl, signIn, saveScreenshot }) {
+    await pressControl(t("auth.showPassword"));
+    await saveScreenshot("empty");
+    await pressControl(t("auth.serverAddress"));
+    await pressControl(t("auth.signIn"));
+    await saveScreenshot("errors");
+    await signIn(CONSULTANT_EMAIL);
+    await saveScreenshot("organization-picker");
+  },
+
+  async "core-new-organization"({ t, signIn, openDrawerEntry, saveScreenshot }) {
+    await signIn(NEW_ADMIN_EMAIL);
+    await saveScreenshot("dashboard");
+    await openDrawerEntry(t("navigation.activities"));
+    await saveScreenshot("activities");
+  },
+
+  async "core-activities"({ t, page, signIn, openDrawerEntry, pressControl, enterText, saveScreenshot }) {
+    await signIn(TEST_EMAIL_BY_ROLE.admin);
+    await saveScreenshot("dashboard");
+    const menuButton = page.getByRole("button", { name: t("common.openMenu") });
+    if (await menuButton.isVisible()) {
+      await menuButton.click();
+      await saveScreenshot("drawer");
+    }
+    await openDrawerEntry(t("navigation.activities"));
+    await saveScreenshot("list");
+    await enterText(t("common.search"), "zzz");
+    await saveScreenshot("no-match");
+    await enterText(t("common.search"), "cassetta");
+    await pressControl("cassetta di primo soccorso");
+    await pressControl("Contenuto completo");
+    await pressControl(t("common.files.camera"));
+    await page.getByRole("button", { name: /\.jpg$/ }).waitFor();
+    await pressControl(t("common.files.pdf"));
+    await saveScreenshot("detail");
+    await pressControl(t("common.moreActions"));
+    await saveScreenshot("menu");
+    await pressControl(t("common.edit"));
+    await saveScreenshot("form");
+    await pressControl(t("activities.assignee"));
+    await saveScreenshot("select");
+    await pressControl("Giulia Conti");
+    await pressControl(t("common.back"));
+    await saveScreenshot("leave-form");
+  },
+};

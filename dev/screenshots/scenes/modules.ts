@@ -1,0 +1,3 @@
+import type { Scene } from "../driver";
+
+export const moduleScenes: Record<string, Scene> = {};
