@@ -1,14 +1,51 @@
-import { ApiError, listAncestorUnitIds, MAX_UNIT_DEPTH, type CreateUnitRequest, type OrgUnit } from "@ottempera/domain";
+import {
+  assertCurrentVersion,
+  assertValidUnitParent,
+  listUnitDeletionBlockers,
+  type CreateUnitRequest,
+  type OrgUnit,
+  type UpdateUnitRequest,
+} from "@ottempera/domain";
 
 import type { AuditedContext } from "../core/context";
 import { getUnarchivedRecord, listRecords } from "../core/recordQueries";
-import { insertRecord } from "../core/recordWrites";
+import { archiveRecord, insertRecord, updateRecord } from "../core/recordWrites";
 
 export function createUnit(context: AuditedContext, request: CreateUnitRequest): OrgUnit {
   const parent = getUnarchivedRecord(context, "units", request.parentId);
-  const depth = listAncestorUnitIds(listRecords(context, "units"), parent.id).length + 1;
-  if (depth > MAX_UNIT_DEPTH) {
-    throw new ApiError("unit_too_deep", `depth=${depth} exceeds ${MAX_UNIT_DEPTH}`, { maxDepth: MAX_UNIT_DEPTH });
+  assertValidUnitParent(listRecords(context, "units"), request.id, parent.id);
+  const unit = insertRecord(context, "units", request);
+  return unit;
+}
+
+export function updateUnit(context: AuditedContext, unitId: string, { version, ...edit }: UpdateUnitRequest): OrgUnit {
+  const unit = getUnarchivedRecord(context, "units", unitId);
+  assertCurrentVersion(unit, version);
+  if (edit.parentId !== undefined) {
+    const parent = getUnarchivedRecord(context, "units", edit.parentId);
+    assertValidUnitParent(listRecords(context, "units"), unit.id, parent.id);
   }
-  return insertRecord(context, "units", request);
+  const updatedUnit = updateRecord(context, "units", unit, edit);
+  if (updatedUnit.version !== unit.version) {
+  }
+  return updatedUnit;
+}
+
+export function archiveUnit(context: AuditedContext, unitId: string, version: number): OrgUnit {
+  const unit = getUnarchivedRecord(context, "units", unitId);
+  assertCurrentVersion(unit, version);
+  const [blocker] = listUnitDeletionBlockers(unit, {
+    childCount: listRecords(context, "units", { parentId: unit.id }).length,
+    memberCount: listRecords(context, "members", { unitId: unit.id }).length,
+    siteCount: listRecords(context, "sites", { unitId: unit.id }).length,
+  });
+  if (blocker) {
+    throw blocker;
+  }
+  // The unit has no members, so its processes route to the same approvers from the parent unit.
+  for (const process of listRecords(context, "processes", { unitId: unit.id })) {
+    updateRecord(context, "processes", process, { unitId: unit.parentId ?? undefined }, { raisesVersion: false });
+  }
+  const archivedUnit = archiveRecord(context, "units", unit);
+  return archivedUnit;
 }

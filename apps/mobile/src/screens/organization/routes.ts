@@ -2,6 +2,8 @@ import type { RouteTable } from "../routeTypes";
 
 export type OrganizationRouteParams = {
   Organization: { tab?: "units" | "people" } | undefined;
+  ApprovalLimits: undefined;
+  Reassignment: { memberId: string };
 };
 
 export const organizationRoutes: RouteTable<OrganizationRouteParams> = {};

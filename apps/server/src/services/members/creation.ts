@@ -1,28 +1,31 @@
-import { ApiError, type CreateMemberRequest, type Member } from "@ottempera/domain";
+import {
+  assertCurrentVersion,
+  assertEmailAvailable,
+  assertInvitationPending,
+  buildNewMember,
+  getRootUnit,
+  type CreateMemberRequest,
+  type Member,
+} from "@ottempera/domain";
 
 import type { AuditedContext } from "../../core/context";
-import { getUnarchivedRecord, listRecords } from "../../core/recordQueries";
-import { insertRecord } from "../../core/recordWrites";
+import { getRecord, getUnarchivedRecord, listRecords } from "../../core/recordQueries";
+import { auditRecord, insertRecord } from "../../core/recordWrites";
 import { findOrCreateUser } from "../auth/users";
 import { buildInvitationMail } from "../mail/accountMails";
 import { queueMail } from "../mail/queue";
 
 /** Adds a membership without sending mail. An existing user keeps their password. */
 export function createMember(context: AuditedContext, request: CreateMemberRequest): Member {
-  const unit = getUnarchivedRecord(context, "units", request.unitId);
+  const unit = request.unitId
+    ? getUnarchivedRecord(context, "units", request.unitId)
+    : getRootUnit(listRecords(context, "units"));
   const user = findOrCreateUser(context, request.email);
-  if (listRecords(context, "members", { userId: user.id }).length > 0) {
-    throw new ApiError("duplicate_member", `email=${request.email} is already a member`, { email: request.email });
-  }
+  assertEmailAvailable(listRecords(context, "members", { userId: user.id }), request.email);
   return insertRecord(context, "members", {
-    ...request,
-    unitId: unit.id,
+    ...buildNewMember(context.organization, request, unit.id),
     userId: user.id,
-    active: true,
-    approvalLimitCents: 0,
     hasPassword: user.passwordHash !== null,
-    language: context.organization.language,
-    isDigestEnabled: true,
   });
 }
 
@@ -38,5 +41,14 @@ export function queueInvitation(context: AuditedContext, member: Member): void {
 export function inviteMember(context: AuditedContext, request: CreateMemberRequest): Member {
   const member = createMember(context, request);
   queueInvitation(context, member);
+  return member;
+}
+
+export function resendInvitation(context: AuditedContext, memberId: string, version: number): Member {
+  const member = getRecord(context, "members", memberId);
+  assertCurrentVersion(member, version);
+  assertInvitationPending(member);
+  queueInvitation(context, member);
+  auditRecord(context, "members", member, "resend_invitation", {});
   return member;
 }
