@@ -10,6 +10,11 @@ const TRANSFORMED_PACKAGES = [
   "@legendapp",
   "@shopify/flash-list",
   "yaml",
+  "fontkit",
+  "linebreak",
+  "unicode-",
+  "dfa",
+  "brotli",
 ];
 
 export default {
@@ -18,7 +23,8 @@ export default {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/{apps,tests}/**/*.test.tsx"],
-    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    resolver: "<rootDir>/tests/support/jestResolver.cjs",
+    setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/tests/support/jestServerSetup.ts"],
     setupFilesAfterEnv: ["<rootDir>/tests/support/jestSetup.ts"],
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`,
