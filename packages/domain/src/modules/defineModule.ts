@@ -3,6 +3,7 @@ import type { ModuleManifest, Obligation } from "./schemas";
 const OBLIGATION_DEFAULTS = {
   intervalMonths: null,
   fixedDate: null,
+  anchorDay: null,
   filingLeadMonths: null,
   nextStatutoryDueDate: null,
   intervalVariants: [],

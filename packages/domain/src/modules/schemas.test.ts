@@ -16,6 +16,7 @@ describe("moduleManifestSchema", () => {
     [{ subjectType: "asset" }, "assetCategory must be set exactly when subjectType=asset"],
     [{ assetCategory: "lift" }, "assetCategory must be set exactly when subjectType=asset"],
     [{ filingLeadMonths: 6 }, "filingLeadMonths requires recurrenceAnchor=document_expiry"],
+    [{ anchorDay: 31, recurrenceAnchor: "completion_date" }, "anchorDay requires recurrenceAnchor=due_date"],
   ])("refuses an obligation with %j", (overrides, expectedMessage) => {
     expect(listObligationIssues(overrides)).toMatchObject([{ message: expectedMessage }]);
   });

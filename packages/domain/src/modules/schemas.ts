@@ -2,7 +2,7 @@
 // schema construction and parsing out of the app's start-up.
 import { z } from "zod";
 
-import { intervalMonthsSchema, recurrenceAnchorSchema } from "../schemas/activity";
+import { activitySchema, intervalMonthsSchema, recurrenceAnchorSchema } from "../schemas/activity";
 import {
   calendarDateSchema,
   keySchema,
@@ -40,6 +40,8 @@ const obligationSchema = z
     intervalMonths: intervalMonthsSchema.nullable(),
     /** A yearly deadline, as `MM-DD`. */
     fixedDate: fixedDateSchema.nullable(),
+    /** The day of the month on which every deadline falls, clamped to the month's length: 31 is month end. */
+    anchorDay: activitySchema.shape.anchorDay.nullable(),
     /** Only `law` may be presented as a legal deadline. */
     intervalBasis: z.enum(["law", "technical_standard", "common_practice"]),
     recurrenceAnchor: recurrenceAnchorSchema,
@@ -74,6 +76,9 @@ const obligationSchema = z
   })
   .refine((obligation) => obligation.filingLeadMonths === null || obligation.recurrenceAnchor === "document_expiry", {
     error: "filingLeadMonths requires recurrenceAnchor=document_expiry",
+  })
+  .refine((obligation) => obligation.anchorDay === null || obligation.recurrenceAnchor === "due_date", {
+    error: "anchorDay requires recurrenceAnchor=due_date",
   });
 export type Obligation = z.infer<typeof obligationSchema>;
 

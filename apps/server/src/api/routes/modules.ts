@@ -1,3 +1,21 @@
-import type { ApiInstance } from "../types";
+import { keyParamsSchema, orgModuleSchema, switchModuleSchema } from "@ottempera/domain";
 
-export function registerModuleRoutes(_app: ApiInstance): void {}
+import { switchModule } from "../../services/modules";
+import type { ApiInstance } from "../types";
+import { runWrite } from "../write";
+
+export function registerModuleRoutes(app: ApiInstance): void {
+  app.put(
+    "/modules/:key",
+    {
+      config: { permission: "organization.write" },
+      schema: {
+        summary: "Enable or disable a module",
+        params: keyParamsSchema,
+        body: switchModuleSchema,
+        response: { 200: orgModuleSchema },
+      },
+    },
+    (request) => runWrite(request, (context) => switchModule(context, request.params.key, request.body.enabled)),
+  );
+}

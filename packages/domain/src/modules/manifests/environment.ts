@@ -70,6 +70,7 @@ export const environmentModule = defineModule({
       title: { it: "Trasmissione del registro al RENTRI", en: "Waste register transmission to RENTRI" },
       legalReference: "DM 59/2023 art. 15 c. 2",
       intervalMonths: 1,
+      anchorDay: 31,
       intervalBasis: "law",
       recurrenceAnchor: "due_date",
       subjectType: "site",

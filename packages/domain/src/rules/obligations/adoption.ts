@@ -1,0 +1,107 @@
+import { findObligation, type Obligation } from "../../modules";
+import {
+  ApiError,
+  type Activity,
+  type AdoptObligationRequest,
+  type CalendarDate,
+  type CreateProcessRequest,
+  type Organization,
+  type Process,
+} from "../../schemas";
+import { buildNewActivity, getRecurrenceFields } from "../activities";
+import { getCalendarDate } from "../calendar";
+import type { NewRecord } from "../records";
+import { isCertificateObligation } from "./certificates";
+import {
+  assertValidAdoptionDate,
+  calculateFirstDueDate,
+  calculateFirstSchedule,
+  getAdoptedIntervalMonths,
+  type AdoptionTiming,
+} from "./schedule";
+import { assertValidSubject, listUncoveredSubjects, type SubjectReference } from "./subjects";
+
+/** An obligation is adopted while it covers at least one subject. */
+export interface AdoptionState {
+  obligation: Obligation;
+  /** The unarchived process that has the obligation's key. */
+  process: Process | null;
+  /** The subjects that have an unfinished occurrence in `process`. */
+  coveredSubjects: SubjectReference[];
+}
+
+interface AdoptionPlan {
+  /** The process to create when the obligation has none. Its `siteIds` include those of an existing process. */
+  processRequest: CreateProcessRequest;
+  newActivities: NewRecord<Activity>[];
+}
+
+export function getObligation(obligationKey: string): Obligation {
+  const obligation = findObligation(obligationKey);
+  if (!obligation) {
+    throw new ApiError("not_found", `obligationKey=${obligationKey} is not in the catalog`);
+  }
+  return obligation;
+}
+
+/** Returns the expiry of the certificate held at adoption. The first occurrence stores it until completion replaces it. */
+function findDeclaredExpiryDate(obligation: Obligation, timing: AdoptionTiming): CalendarDate | null {
+  if (!isCertificateObligation(obligation) || timing.dateType === "first_due") {
+    return null;
+  }
+  return timing.dateType === "document_expiry" ? timing.date : calculateFirstDueDate(obligation, timing);
+}
+
+/** Validates `request` and returns the records that it adds. */
+export function planAdoption(
+  { organization, now }: { organization: Organization; now: Date },
+  { obligation, process, coveredSubjects }: AdoptionState,
+  request: AdoptObligationRequest,
+  generateId: () => string,
+): AdoptionPlan {
+  const { language, timeZone } = organization;
+  assertValidAdoptionDate(obligation, request, getCalendarDate(now, timeZone));
+  request.subjects.forEach((subject) => assertValidSubject(obligation, subject));
+
+  const schedule = calculateFirstSchedule(obligation, request);
+  const expiryDate = findDeclaredExpiryDate(obligation, request);
+  const sharedFields = {
+    ...getRecurrenceFields(getAdoptedIntervalMonths(obligation, request.variantIndex)),
+    processId: process?.id ?? request.id,
+    title: obligation.title[language],
+    assigneeId: request.assigneeId,
+    dueDate: schedule.dueDate,
+    recurrenceAnchor: obligation.recurrenceAnchor,
+    filingLeadMonths: obligation.filingLeadMonths,
+    assetCategory: obligation.assetCategory,
+    // The evidence of an inspection round is its results.
+    requiresEvidence: obligation.assetCategory === null,
+    checklistItems: obligation.checklist.map((text, index) => ({
+      id: request.checklistItemIds?.[index] ?? generateId(),
+      text: text[language],
+      mandatory: true,
+      checked: false,
+      outcome: null,
+    })),
+  };
+  const newSubjects = listUncoveredSubjects(obligation, request.subjects, coveredSubjects);
+  return {
+    processRequest: {
+      id: sharedFields.processId,
+      moduleKey: obligation.moduleKey,
+      type: "legal_obligation",
+      title: sharedFields.title,
+      description: obligation.note?.[language],
+      ownerId: request.ownerId,
+      legalReference: obligation.legalReference,
+      isoClauses: obligation.isoClauses,
+      offenseKeys: obligation.offenseKeys,
+      siteIds: [...new Set([...(process?.siteIds ?? []), ...newSubjects.flatMap(({ siteId }) => siteId ?? [])])],
+    },
+    newActivities: newSubjects.map((subject) => ({
+      ...buildNewActivity({ ...sharedFields, ...subject }),
+      ...schedule,
+      expiryDate,
+    })),
+  };
+}
