@@ -85,6 +85,7 @@ CREATE TABLE `assets` (
 	`name` text,
 	`position` text,
 	`serial_number` text,
+	`registered_at` text NOT NULL,
 	`last_survey_at` text,
 	`last_survey_id` text,
 	FOREIGN KEY (`site_id`) REFERENCES `sites`(`id`) ON UPDATE no action ON DELETE no action
@@ -431,8 +432,9 @@ CREATE TABLE `surveys` (
 );
 --> statement-breakpoint
 CREATE INDEX `surveys_sequence` ON `surveys` (`org_id`,`sequence`);--> statement-breakpoint
-CREATE INDEX `surveys_asset` ON `surveys` (`asset_id`,`taken_at`);--> statement-breakpoint
-CREATE INDEX `surveys_activity` ON `surveys` (`activity_id`);--> statement-breakpoint
+CREATE INDEX `surveys_taken_at` ON `surveys` (`org_id`,`taken_at`);--> statement-breakpoint
+CREATE INDEX `surveys_asset` ON `surveys` (`asset_id`,`taken_at`,`id`);--> statement-breakpoint
+CREATE INDEX `surveys_activity` ON `surveys` (`activity_id`,`taken_at`,`id`);--> statement-breakpoint
 CREATE TABLE `units` (
 	`id` text PRIMARY KEY NOT NULL,
 	`org_id` text NOT NULL,
