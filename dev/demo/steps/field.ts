@@ -1,3 +1,4 @@
-import type { DemoStep } from "../demo";
+import { HISTORY_DAYS, type DemoStep } from "../demo";
+import { createSitesAndAssets } from "../sites";
 
-export const fieldSteps: DemoStep[] = [];
+export const fieldSteps: DemoStep[] = [{ daysAgo: HISTORY_DAYS, run: createSitesAndAssets }];

@@ -18,6 +18,7 @@ export const assets = sqliteTable(
     name: text(),
     position: text(),
     serialNumber: text(),
+    registeredAt: text().notNull(),
     lastSurveyAt: text(),
     lastSurveyId: text(),
   },

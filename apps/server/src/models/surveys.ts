@@ -27,7 +27,8 @@ export const surveys = sqliteTable(
   },
   (table) => [
     index("surveys_sequence").on(table.orgId, table.sequence),
-    index("surveys_asset").on(table.assetId, table.takenAt),
-    index("surveys_activity").on(table.activityId),
+    index("surveys_taken_at").on(table.orgId, table.takenAt),
+    index("surveys_asset").on(table.assetId, table.takenAt, table.id),
+    index("surveys_activity").on(table.activityId, table.takenAt, table.id),
   ],
 );

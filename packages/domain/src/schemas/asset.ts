@@ -1,6 +1,13 @@
 import { z } from "zod";
 
-import { baseRecordSchema, idSchema, nameSchema, timestampSchema, versionedRequestSchema } from "./common";
+import {
+  baseRecordSchema,
+  idSchema,
+  nameSchema,
+  timestampInputSchema,
+  timestampSchema,
+  versionedRequestSchema,
+} from "./common";
 
 export const conditionSchema = z.enum(["good", "fair", "poor", "out_of_service"]);
 export type Condition = z.infer<typeof conditionSchema>;
@@ -20,17 +27,20 @@ export const assetSchema = baseRecordSchema.extend({
   ...editableFieldsSchema.shape,
   /** `code` in the form that uniqueness and scanning compare. */
   normalizedCode: z.string(),
+  /** When the asset took its present site and category: the device's time, capped at the time of receipt. */
+  registeredAt: timestampSchema,
   lastSurveyAt: timestampSchema.nullable(),
   /** The survey with the latest `takenAt`; every other survey of the asset is superseded. */
   lastSurveyId: idSchema.nullable(),
 });
 export type Asset = z.infer<typeof assetSchema>;
 
-export const createAssetSchema = editableFieldsSchema
-  .partial()
+const requestFieldsSchema = editableFieldsSchema.extend({ registeredAt: timestampInputSchema }).partial();
+
+export const createAssetSchema = requestFieldsSchema
   .required({ siteId: true, code: true, category: true })
   .extend({ id: idSchema });
 export type CreateAssetRequest = z.infer<typeof createAssetSchema>;
 
-export const updateAssetSchema = versionedRequestSchema.extend(editableFieldsSchema.partial().shape);
+export const updateAssetSchema = versionedRequestSchema.extend(requestFieldsSchema.shape);
 export type UpdateAssetRequest = z.infer<typeof updateAssetSchema>;

@@ -2,7 +2,16 @@ import { z } from "zod";
 
 import { checklistOutcomeSchema, checklistItemSchema } from "./activity";
 import { conditionSchema } from "./asset";
-import { baseRecordSchema, idSchema, latitudeSchema, longitudeSchema, textSchema, timestampSchema } from "./common";
+import {
+  baseRecordSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  pageQuerySchema,
+  textSchema,
+  timestampInputSchema,
+  timestampSchema,
+} from "./common";
 import { MAX_CHECKLIST_ITEMS } from "./limits";
 
 export const surveyResultSchema = z.enum(["passed", "failed", "not_found"]);
@@ -24,3 +33,28 @@ export const surveySchema = baseRecordSchema.extend({
     .max(MAX_CHECKLIST_ITEMS),
 });
 export type Survey = z.infer<typeof surveySchema>;
+
+export const createSurveySchema = surveySchema
+  .pick({ condition: true, notes: true, lat: true, lon: true, activityId: true, result: true, checklistOutcomes: true })
+  .partial()
+  .extend({ id: idSchema, assetId: idSchema, takenAt: timestampInputSchema.optional() })
+  .refine(({ condition, result }) => Boolean(condition ?? result), {
+    path: ["condition"],
+    error: "condition is required without result",
+  })
+  .refine(({ activityId, result }) => Boolean(activityId) === Boolean(result), {
+    path: ["result"],
+    error: "result and activityId must be given together",
+  })
+  .refine(
+    ({ result, checklistOutcomes = [] }) =>
+      result === "failed" || checklistOutcomes.every(({ outcome }) => outcome !== "failed"),
+    { path: ["result"], error: "a failed checklist outcome requires result=failed" },
+  );
+export type CreateSurveyRequest = z.infer<typeof createSurveySchema>;
+
+export const listSurveysSchema = pageQuerySchema.extend({
+  assetId: idSchema.optional(),
+  activityId: idSchema.optional(),
+});
+export type ListSurveysQuery = z.infer<typeof listSurveysSchema>;

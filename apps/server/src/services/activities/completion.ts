@@ -1,7 +1,9 @@
 import {
+  countRemainingAssets,
   getCompletionChanges,
   isOnTimeByDeviceClockOnly,
   listCompletionBlockers,
+  listRoundEntries,
   type Activity,
   type CompleteActivityRequest,
 } from "@ottempera/domain";
@@ -11,6 +13,16 @@ import { createNextOccurrence } from "./recurrence";
 import type { WriteContext } from "../../core/context";
 import { getLinkedRecord, listRecords } from "../../core/recordQueries";
 import { updateRecord } from "../../core/recordWrites";
+import { openChecklistNonConformities } from "../nonConformities/automatic";
+
+function countAssetsWithoutResult(context: WriteContext, activity: Activity): number {
+  if (activity.assetCategory === null || activity.siteId === null) {
+    return 0;
+  }
+  const assets = listRecords(context, "assets", { siteId: activity.siteId, category: activity.assetCategory });
+  const results = listRecords(context, "surveys", { activityId: activity.id });
+  return countRemainingAssets(listRoundEntries(activity, assets, results));
+}
 
 export function completeActivity(
   context: WriteContext,
@@ -22,7 +34,7 @@ export function completeActivity(
     activity,
     process: getLinkedRecord(context, "processes", activity.processId),
     attachmentCount: listRecords(context, "attachments", { ownerType: "activity", ownerId: activity.id }).length,
-    remainingAssetCount: 0,
+    remainingAssetCount: countAssetsWithoutResult(context, activity),
   });
   if (blocker) {
     throw blocker;
@@ -34,6 +46,7 @@ export function completeActivity(
     action: "complete",
     auditDetails,
   });
+  openChecklistNonConformities(context, completedActivity);
   createNextOccurrence(context, completedActivity);
   return completedActivity;
 }

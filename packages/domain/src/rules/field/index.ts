@@ -1,1 +1,5 @@
-export {};
+export * from "./assets";
+export * from "./codes";
+export * from "./rounds";
+export * from "./sites";
+export * from "./surveys";
