@@ -3,7 +3,6 @@ import { addCalendarDays, getCalendarDate, type Member } from "@ottempera/domain
 
 import type { Dependencies, WriteContext } from "../../apps/server/src/core/context";
 import { runTransaction, type Synchronous } from "../../apps/server/src/core/transaction";
-import { queuedMails } from "../../apps/server/src/models";
 import { getActiveMembership } from "../../apps/server/src/services/auth/authentication";
 import { hashPassword } from "../../apps/server/src/services/auth/passwordHash";
 import { markOverdueActivities } from "../../apps/server/src/tasks/jobs/markOverdueActivities";

@@ -41,18 +41,19 @@ export function useDraftForm<Input extends FieldValues, Output, Base, Result>(
   const [baseRecord, setBaseRecord] = useState(options.baseRecord);
   const isSavedRef = useRef(false);
 
-  const restoreDraft = useEffectEvent(async () => {
-    const draft = await findDraft<{ values: Input; baseRecord: Base }>(createContext(account), location);
-    if (draft) {
-      form.reset(draft.values, { keepDefaultValues: true });
-      setBaseRecord(draft.baseRecord);
-    }
-  });
+  const readDraft = useEffectEvent(() =>
+    findDraft<{ values: Input; baseRecord: Base }>(createContext(account), location),
+  );
   const storeDraft = useEffectEvent(() =>
     saveDraft(createContext(account), location, { values: form.getValues(), baseRecord }),
   );
   useEffect(() => {
-    void restoreDraft();
+    void readDraft().then((draft) => {
+      if (draft) {
+        form.reset(draft.values, { keepDefaultValues: true });
+        setBaseRecord(draft.baseRecord);
+      }
+    });
     // A reset reports no field name, so restoring a draft does not store it again.
     return form.subscribe({
       formState: { values: true },

@@ -33,10 +33,12 @@ function getDueDateChanges(activity: Activity, { dueDate, reason, moveSeries }: 
       `changing dueDate from ${activity.dueDate} to ${dueDate} requires reason`,
     );
   }
+  // An activity that does not recur has no series to stay behind, should it be given a recurrence later.
+  const movesSeries = moveSeries === true || activity.recurrence === "none";
   return {
     originalDueDate: activity.originalDueDate ?? activity.dueDate,
     dueDateChangeReason: reason,
-    ...(moveSeries && { seriesDate: dueDate, anchorDay: getDayOfMonth(dueDate) }),
+    ...(movesSeries && { seriesDate: dueDate, anchorDay: getDayOfMonth(dueDate) }),
   };
 }
 
