@@ -1,6 +1,14 @@
 import { z } from "zod";
 
-import { baseRecordSchema, calendarDateSchema, idSchema, requiredTextSchema, timestampSchema } from "./common";
+import {
+  baseRecordSchema,
+  calendarDateSchema,
+  idSchema,
+  requiredTextSchema,
+  timestampInputSchema,
+  timestampSchema,
+  versionedRequestSchema,
+} from "./common";
 
 export const nonConformityStatusSchema = z.enum(["open", "closed"]);
 export type NonConformityStatus = z.infer<typeof nonConformityStatusSchema>;
@@ -39,3 +47,29 @@ export const nonConformitySchema = baseRecordSchema.extend({
   disciplinaryNote: requiredTextSchema.nullable(),
 });
 export type NonConformity = z.infer<typeof nonConformitySchema>;
+
+const editableFieldsSchema = nonConformitySchema
+  .pick({ description: true, severity: true, assigneeId: true, dueDate: true, processId: true, isModelViolation: true })
+  .partial();
+
+/** A survey implies its asset and activity, an activity its process, and an asset its site. */
+export const createNonConformitySchema = editableFieldsSchema.required({ description: true }).extend({
+  ...nonConformitySchema.pick({ activityId: true, surveyId: true, siteId: true, assetId: true }).partial().shape,
+  id: idSchema,
+  /** Device time, capped at the time of receipt. */
+  openedAt: timestampInputSchema.optional(),
+});
+export type CreateNonConformityRequest = z.infer<typeof createNonConformitySchema>;
+
+export const updateNonConformitySchema = versionedRequestSchema.extend({
+  ...editableFieldsSchema.shape,
+  correctiveAction: requiredTextSchema.optional(),
+});
+export type UpdateNonConformityRequest = z.infer<typeof updateNonConformitySchema>;
+
+/** A violation of the model requires both disciplinary fields, and any other non-conformity accepts neither. */
+export const closeNonConformitySchema = versionedRequestSchema.extend({
+  disciplinaryOutcome: disciplinaryOutcomeSchema.optional(),
+  disciplinaryNote: requiredTextSchema.optional(),
+});
+export type CloseNonConformityRequest = z.infer<typeof closeNonConformitySchema>;

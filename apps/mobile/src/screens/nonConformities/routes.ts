@@ -1,7 +1,8 @@
+import type { NonConformityFilter } from "../../services/nonConformities/list";
 import type { RouteTable } from "../routeTypes";
 
 export type NonConformityRouteParams = {
-  NonConformityList: { assetId?: string; activityId?: string; processId?: string } | undefined;
+  NonConformityList: NonConformityFilter | undefined;
   NonConformityDetail: { nonConformityId: string };
   NonConformityForm: { nonConformityId?: string; activityId?: string; assetId?: string } | undefined;
 };

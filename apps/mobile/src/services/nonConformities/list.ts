@@ -1,8 +1,98 @@
-import { and, eq, isNull } from "drizzle-orm";
+import {
+  findAssignmentError,
+  type Member,
+  type NonConformity,
+  type NonConformityStatus,
+  type OrgUnit,
+  type Severity,
+  type Site,
+} from "@ottempera/domain";
+import { and, desc, eq, isNull, sql, type SQL } from "drizzle-orm";
 
-import { nonConformities } from "../../database/schema";
-import type { QueryContext } from "../context";
+import { matchOptional } from "../../database/cache";
+import { members, nonConformities, sites } from "../../database/schema";
+import { matchSearch } from "../../database/search";
+import type { PageRange, QueryContext } from "../context";
+import { listRecords } from "../records";
 
-export function countOpenNonConformities({ database }: QueryContext): Promise<number> {
-  return database.$count(nonConformities, and(eq(nonConformities.status, "open"), isNull(nonConformities.archivedAt)));
+export interface NonConformityLinks {
+  assetId?: string;
+  activityId?: string;
+  processId?: string;
+  surveyId?: string;
+}
+
+export interface NonConformityFilter extends NonConformityLinks {
+  /** Defaults to `open`. */
+  status?: NonConformityStatus | "all";
+  search?: string;
+  severity?: Severity;
+  assigneeId?: string;
+  siteId?: string;
+  isModelViolation?: boolean;
+}
+
+export interface NonConformitySummary {
+  nonConformity: NonConformity;
+  assignee: Member | null;
+  site: Site | null;
+  needsReassignment: boolean;
+}
+
+export function buildSummary(
+  row: Omit<NonConformitySummary, "needsReassignment">,
+  units: OrgUnit[],
+): NonConformitySummary {
+  const { nonConformity, assignee, site } = row;
+  const needsReassignment =
+    nonConformity.status === "open" && assignee !== null && findAssignmentError(assignee, site, units) !== null;
+  return { ...row, needsReassignment };
+}
+
+function matchRecordField(fieldName: keyof NonConformity, value: string | number | undefined): SQL | undefined {
+  return value === undefined ? undefined : sql`${nonConformities.record} ->> ${fieldName} = ${value}`;
+}
+
+/** Lists and counts share this condition, so a count equals the length of the list that it opens. */
+function matchFilter({ status = "open", ...filter }: NonConformityFilter): SQL | undefined {
+  return and(
+    isNull(nonConformities.archivedAt),
+    status === "all" ? undefined : eq(nonConformities.status, status),
+    matchSearch(nonConformities, filter.search),
+    matchOptional(nonConformities.assigneeId, filter.assigneeId),
+    matchOptional(nonConformities.siteId, filter.siteId),
+    matchOptional(nonConformities.assetId, filter.assetId),
+    matchOptional(nonConformities.activityId, filter.activityId),
+    matchOptional(nonConformities.processId, filter.processId),
+    matchRecordField("surveyId", filter.surveyId),
+    matchRecordField("severity", filter.severity),
+    matchRecordField("isModelViolation", filter.isModelViolation ? 1 : undefined),
+  );
+}
+
+export function countNonConformities({ database }: QueryContext, filter: NonConformityFilter): Promise<number> {
+  return database.$count(nonConformities, matchFilter(filter));
+}
+
+export function countOpenNonConformities(context: QueryContext): Promise<number> {
+  return countNonConformities(context, {});
+}
+
+/** Open ones come first, and the most recent first within each status. */
+export async function listNonConformities(
+  context: QueryContext,
+  filter: NonConformityFilter,
+  { offset, limit }: PageRange,
+): Promise<NonConformitySummary[]> {
+  const rows = await context.database
+    .select({ nonConformity: nonConformities.record, assignee: members.record, site: sites.record })
+    .from(nonConformities)
+    .leftJoin(members, eq(members.id, nonConformities.assigneeId))
+    .leftJoin(sites, eq(sites.id, nonConformities.siteId))
+    .where(matchFilter(filter))
+    .orderBy(desc(nonConformities.status), desc(nonConformities.openedAt), desc(sql`${nonConformities}.rowid`))
+    .limit(limit)
+    .offset(offset);
+  const units = await listRecords(context, "units");
+  return rows.map((row) => buildSummary(row, units));
 }

@@ -1,1 +1,7 @@
-export {};
+export * from "./model";
+export * from "./nonConformityClosing";
+export * from "./nonConformityEditing";
+export * from "./nonConformityOpening";
+export * from "./riskMap";
+export * from "./supervisoryKindNames";
+export * from "./supervisoryKinds";

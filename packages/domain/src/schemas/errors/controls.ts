@@ -1,1 +1,17 @@
-export const controlErrorStatuses = {} as const;
+export const controlErrorStatuses = {
+  second_person_required: 403,
+  non_conformity_closed: 422,
+  non_conformity_link_mismatch: 422,
+  duplicate_survey_non_conformity: 422,
+  corrective_action_required: 422,
+  corrective_evidence_required: 422,
+  disciplinary_outcome_required: 422,
+  disciplinary_outcome_unexpected: 422,
+  violation_irreversible: 422,
+  offense_family_mapped: 422,
+  duplicate_offense_exclusion: 422,
+  model_version_acknowledged: 422,
+  model_version_not_adopted: 422,
+  model_document_required: 422,
+  duplicate_acknowledgement: 422,
+} as const;
