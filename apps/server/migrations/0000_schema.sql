@@ -387,6 +387,7 @@ CREATE TABLE `queued_mails` (
 	`link_user_id` text,
 	`link_purpose` text,
 	`attempts` integer DEFAULT 0 NOT NULL,
+	`rejection_count` integer DEFAULT 0 NOT NULL,
 	`next_attempt_at` text NOT NULL,
 	FOREIGN KEY (`link_user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action
 );
