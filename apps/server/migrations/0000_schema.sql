@@ -131,6 +131,10 @@ CREATE TABLE `audit_events` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `audit_events_sequence` ON `audit_events` (`org_id`,`sequence`);--> statement-breakpoint
 CREATE INDEX `audit_events_entity` ON `audit_events` (`entity_id`,`sequence`);--> statement-breakpoint
+CREATE INDEX `audit_events_time` ON `audit_events` (`org_id`,`at`,`sequence`);--> statement-breakpoint
+CREATE INDEX `audit_events_action` ON `audit_events` (`org_id`,`action`,`at`,`sequence`);--> statement-breakpoint
+CREATE INDEX `audit_events_type` ON `audit_events` (`org_id`,`entity_type`,`at`,`sequence`,`action`);--> statement-breakpoint
+CREATE INDEX `audit_events_actor` ON `audit_events` (`org_id`,`actor_id`,`at`,`sequence`,`entity_type`,`action`);--> statement-breakpoint
 CREATE TABLE `counters` (
 	`org_id` text NOT NULL,
 	`name` text NOT NULL,
