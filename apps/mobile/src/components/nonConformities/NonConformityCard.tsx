@@ -1,3 +1,4 @@
+import { findResolverError } from "@ottempera/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -18,7 +19,7 @@ interface NonConformityCardProps {
 }
 
 export function NonConformityCard({
-  summary: { nonConformity, assignee, site, needsReassignment },
+  summary: { nonConformity, assignee, site },
   isHeader = false,
 }: NonConformityCardProps): ReactElement {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ export function NonConformityCard({
   const { id, description, severity, status, dueDate } = nonConformity;
   const [firstLine = ""] = description.split("\n");
   const isOpen = status === "open";
+  const needsReassignment = isOpen && assignee !== null && findResolverError(assignee) !== null;
 
   const headerProps = {
     reference: nonConformity.reference ?? t("nonConformities.notSentYet"),

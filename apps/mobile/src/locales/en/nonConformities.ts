@@ -60,5 +60,7 @@ export const nonConformities = {
     disciplinary_outcome_unexpected: "Mark this as a violation of the model before recording a disciplinary outcome.",
     violation_irreversible:
       "A violation of the model stays marked (art. 6(2)(e)). If it was a mistake, close it with a reasoned decision not to act.",
+    assignee_cannot_resolve:
+      "{{name}} can only read non-conformities. Choose a field operator, compliance officer or administrator.",
   },
 };

@@ -63,5 +63,7 @@ export const nonConformities: typeof english = {
       "Indica che è una violazione del Modello prima di registrare un esito disciplinare.",
     violation_irreversible:
       "Una violazione del Modello resta tale (art. 6, c. 2, lett. e). Se è un errore, chiudila con una decisione motivata di non procedere.",
+    assignee_cannot_resolve:
+      "{{name}} può solo consultare le non conformità. Scegli un operatore, un responsabile compliance o un amministratore.",
   },
 };

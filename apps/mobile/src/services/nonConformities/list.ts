@@ -1,19 +1,10 @@
-import {
-  findAssignmentError,
-  type Member,
-  type NonConformity,
-  type NonConformityStatus,
-  type OrgUnit,
-  type Severity,
-  type Site,
-} from "@ottempera/domain";
+import { type Member, type NonConformity, type NonConformityStatus, type Severity, type Site } from "@ottempera/domain";
 import { and, desc, eq, isNull, sql, type SQL } from "drizzle-orm";
 
 import { matchOptional } from "../../database/cache";
 import { members, nonConformities, sites } from "../../database/schema";
 import { matchSearch } from "../../database/search";
 import type { PageRange, QueryContext } from "../context";
-import { listRecords } from "../records";
 
 export interface NonConformityLinks {
   assetId?: string;
@@ -36,17 +27,6 @@ export interface NonConformitySummary {
   nonConformity: NonConformity;
   assignee: Member | null;
   site: Site | null;
-  needsReassignment: boolean;
-}
-
-export function buildSummary(
-  row: Omit<NonConformitySummary, "needsReassignment">,
-  units: OrgUnit[],
-): NonConformitySummary {
-  const { nonConformity, assignee, site } = row;
-  const needsReassignment =
-    nonConformity.status === "open" && assignee !== null && findAssignmentError(assignee, site, units) !== null;
-  return { ...row, needsReassignment };
 }
 
 function matchRecordField(fieldName: keyof NonConformity, value: string | number | undefined): SQL | undefined {
@@ -79,12 +59,12 @@ export function countOpenNonConformities(context: QueryContext): Promise<number>
 }
 
 /** Open ones come first, and the most recent first within each status. */
-export async function listNonConformities(
+export function listNonConformities(
   context: QueryContext,
   filter: NonConformityFilter,
   { offset, limit }: PageRange,
 ): Promise<NonConformitySummary[]> {
-  const rows = await context.database
+  return context.database
     .select({ nonConformity: nonConformities.record, assignee: members.record, site: sites.record })
     .from(nonConformities)
     .leftJoin(members, eq(members.id, nonConformities.assigneeId))
@@ -93,6 +73,4 @@ export async function listNonConformities(
     .orderBy(desc(nonConformities.status), desc(nonConformities.openedAt), desc(sql`${nonConformities}.rowid`))
     .limit(limit)
     .offset(offset);
-  const units = await listRecords(context, "units");
-  return rows.map((row) => buildSummary(row, units));
 }

@@ -1,5 +1,6 @@
 import {
   ApiError,
+  assertCanResolve,
   buildNewNonConformity,
   resolveLinkId,
   type CreateNonConformityRequest,
@@ -12,7 +13,6 @@ import type { WriteContext } from "../../core/context";
 import { generateReference } from "../../core/counters";
 import { getLinkedRecord, getRecord, listRecords } from "../../core/recordQueries";
 import { insertRecord } from "../../core/recordWrites";
-import { assertAssignable } from "../activities/references";
 import { openModelReview } from "../model/review";
 
 export function insertNonConformity(context: WriteContext, newRecord: NewRecord<NonConformity>): NonConformity {
@@ -51,7 +51,7 @@ export function createNonConformity(context: WriteContext, request: CreateNonCon
   const asset = assetId === null ? null : getLinkedRecord(context, "assets", assetId);
   const newRecord = buildNewNonConformity(context, request, { activity, asset });
   if (newRecord.assigneeId !== null) {
-    assertAssignable(context, newRecord.assigneeId, newRecord.siteId);
+    assertCanResolve(getRecord(context, "members", newRecord.assigneeId));
   }
   const nonConformity = insertNonConformity(context, newRecord);
   if (nonConformity.isModelViolation) {

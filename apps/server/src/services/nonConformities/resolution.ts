@@ -1,4 +1,5 @@
 import {
+  assertCanResolve,
   assertCurrentVersion,
   assertNonConformityOpen,
   getClosingChanges,
@@ -12,7 +13,6 @@ import {
 import type { ReadContext, WriteContext } from "../../core/context";
 import { getRecord, getUnarchivedRecord, listRecords } from "../../core/recordQueries";
 import { updateRecord } from "../../core/recordWrites";
-import { assertAssignable } from "../activities/references";
 import { openModelReview } from "../model/review";
 
 export function getNonConformity(context: ReadContext, nonConformityId: string): NonConformity {
@@ -35,7 +35,7 @@ export function updateNonConformity(
   const nonConformity = getOpenNonConformity(context, nonConformityId, version);
   const changes = getNonConformityChanges(context, nonConformity, edit);
   if (changes.assigneeId) {
-    assertAssignable(context, changes.assigneeId, nonConformity.siteId);
+    assertCanResolve(getRecord(context, "members", changes.assigneeId));
   }
   if (changes.processId) {
     getUnarchivedRecord(context, "processes", changes.processId);

@@ -1,4 +1,5 @@
 export * from "./model";
+export * from "./nonConformityAssignment";
 export * from "./nonConformityClosing";
 export * from "./nonConformityEditing";
 export * from "./nonConformityOpening";

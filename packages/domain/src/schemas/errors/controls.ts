@@ -1,5 +1,6 @@
 export const controlErrorStatuses = {
   second_person_required: 403,
+  assignee_cannot_resolve: 422,
   non_conformity_closed: 422,
   non_conformity_link_mismatch: 422,
   duplicate_survey_non_conformity: 422,
