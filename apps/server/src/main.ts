@@ -5,13 +5,15 @@ import { createSmtpMailer } from "./adapters/mailer";
 import { createServer } from "./api/createServer";
 import { readDataDirectory, readHttpConfig, readMailConfig } from "./core/config";
 import { systemClock } from "./core/context";
-import { openDataDirectory } from "./core/dataDirectory";
+import { lockDataDirectory, openDataDirectory } from "./core/dataDirectory";
 import { startServer } from "./startServer";
 
 try {
   const config = readHttpConfig(process.env);
   const { SMTP_URL, MAIL_FROM } = readMailConfig(process.env);
-  const storage = openDataDirectory(readDataDirectory(process.env), join(import.meta.dirname, "../migrations"));
+  const dataDirectory = readDataDirectory(process.env);
+  lockDataDirectory(dataDirectory);
+  const storage = openDataDirectory(dataDirectory, join(import.meta.dirname, "../migrations"));
   await startServer(
     await createServer({ ...storage, config, mailer: createSmtpMailer(SMTP_URL, MAIL_FROM), clock: systemClock }),
   );

@@ -1,5 +1,5 @@
 import { mkdirSync } from "node:fs";
-import { open, rm, writeFile } from "node:fs/promises";
+import { open, opendir, rm, stat, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import type { Readable } from "node:stream";
 
@@ -10,9 +10,16 @@ export interface FileStorage {
   readFile(storageKey: string): Promise<Readable>;
   /** Does nothing when the file does not exist. */
   deleteFile(storageKey: string): Promise<void>;
+  listStorageKeys(): AsyncIterable<string>;
+  getModificationTime(storageKey: string): Promise<Date>;
 }
 
-async function syncDirectory(directory: string): Promise<void> {
+/** Makes the creation and renaming of the entries of `directory` durable. */
+export async function syncDirectory(directory: string): Promise<void> {
+  // Windows cannot open a directory for fsync.
+  if (process.platform === "win32") {
+    return;
+  }
   const handle = await open(directory, "r");
   try {
     await handle.sync();
@@ -26,15 +33,20 @@ export function createDiskFileStorage(directory: string): FileStorage {
   return {
     async writeFile(storageKey, content) {
       await writeFile(join(directory, storageKey), content, { flag: "wx", mode: 0o600, flush: true });
-      // Windows cannot open a directory for fsync.
-      if (process.platform !== "win32") {
-        await syncDirectory(directory);
-      }
+      await syncDirectory(directory);
     },
     async readFile(storageKey) {
       const handle = await open(join(directory, storageKey));
       return handle.createReadStream();
     },
     deleteFile: (storageKey) => rm(join(directory, storageKey), { force: true }),
+    async *listStorageKeys() {
+      for await (const entry of await opendir(directory)) {
+        if (entry.isFile()) {
+          yield entry.name;
+        }
+      }
+    },
+    getModificationTime: async (storageKey) => (await stat(join(directory, storageKey))).mtime,
   };
 }

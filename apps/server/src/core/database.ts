@@ -1,33 +1,56 @@
 import Sqlite from "better-sqlite3";
 import { drizzle, type BetterSQLite3Database } from "drizzle-orm/better-sqlite3";
-import { readMigrationFiles } from "drizzle-orm/migrator";
+import { readMigrationFiles, type MigrationMeta } from "drizzle-orm/migrator";
 
 export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 
+const DRIZZLE_CONFIG = { casing: "snake_case" } as const;
+
 /** `user_version` counts the applied migrations, which also identifies a database from a newer release. */
-function applyMigrations(connection: Sqlite.Database, migrationsDirectory: string): void {
-  const migrations = readMigrationFiles({ migrationsFolder: migrationsDirectory });
+function getSupportedSchemaVersion(connection: Sqlite.Database, migrations: MigrationMeta[]): number {
   const schemaVersion = connection.pragma("user_version", { simple: true }) as number;
   if (schemaVersion > migrations.length) {
     throw new Error(
       `${connection.name} has schemaVersion=${schemaVersion} from a newer release; this release supports up to ${migrations.length}`,
     );
   }
-  for (const migration of migrations.slice(schemaVersion)) {
+  return schemaVersion;
+}
+
+function applyMigrations(connection: Sqlite.Database, migrations: MigrationMeta[]): void {
+  // The version is read again under the write lock, because another process can have migrated first.
+  for (const migration of migrations.slice(getSupportedSchemaVersion(connection, migrations))) {
     connection.exec(migration.sql.join("\n"));
+  }
+  const [violation] = connection.pragma("foreign_key_check") as { table: string; parent: string }[];
+  if (violation) {
+    throw new Error(`Migration rolled back: table=${violation.table} refers to a missing row of ${violation.parent}`);
   }
   connection.pragma(`user_version = ${migrations.length}`);
 }
 
-/** `source` is a file path, `:memory:` or a serialized database. */
+/** Opens and migrates `source`, which is a file path, `:memory:` or a serialized database. */
 export function openDatabase(source: string | Buffer, migrationsDirectory: string): Database {
+  const migrations = readMigrationFiles({ migrationsFolder: migrationsDirectory });
   const connection = new Sqlite(source);
+  const schemaVersion = getSupportedSchemaVersion(connection, migrations);
   connection.pragma("journal_mode = WAL");
   // better-sqlite3 opens an existing WAL file with NORMAL, which can lose a commit on power failure.
   connection.pragma("synchronous = FULL");
+  if (schemaVersion < migrations.length) {
+    // Rebuilding a table drops it, which enforced foreign keys refuse. Inside a transaction this pragma has no effect.
+    connection.pragma("foreign_keys = OFF");
+    connection.transaction(applyMigrations).immediate(connection, migrations);
+  }
   connection.pragma("foreign_keys = ON");
-  connection.transaction(applyMigrations).immediate(connection, migrationsDirectory);
-  return drizzle(connection, { casing: "snake_case" });
+  return drizzle(connection, DRIZZLE_CONFIG);
+}
+
+/** Opens an existing file without migrating it, so its schema can be that of an older release. */
+export function openReadOnlyDatabase(filePath: string, migrationsDirectory: string): Database {
+  const connection = new Sqlite(filePath, { readonly: true });
+  getSupportedSchemaVersion(connection, readMigrationFiles({ migrationsFolder: migrationsDirectory }));
+  return drizzle(connection, DRIZZLE_CONFIG);
 }
 
 /**

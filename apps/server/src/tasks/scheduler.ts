@@ -2,6 +2,8 @@ import { Cron } from "croner";
 import type { FastifyBaseLogger } from "fastify";
 
 import type { Dependencies } from "../core/context";
+import { deleteExpiredTokens } from "./jobs/deleteExpiredTokens";
+import { deleteOrphanedFiles } from "./jobs/deleteOrphanedFiles";
 import { deliverMail } from "./jobs/deliverMail";
 import { markOverdueActivities } from "./jobs/markOverdueActivities";
 
@@ -13,10 +15,14 @@ interface Job {
 
 // Every time zone's midnight falls on a quarter hour. The jobs are idempotent, so the other runs change nothing.
 const EVERY_QUARTER_HOUR = "1 */15 * * * *";
+const EVERY_SECOND = "* * * * * *";
+const EVERY_DAY = "0 20 2 * * *";
 
 const JOBS: Job[] = [
   { name: "markOverdueActivities", cronPattern: EVERY_QUARTER_HOUR, runJob: markOverdueActivities },
-  { name: "deliverMail", cronPattern: "* * * * * *", runJob: deliverMail },
+  { name: "deliverMail", cronPattern: EVERY_SECOND, runJob: deliverMail },
+  { name: "deleteExpiredTokens", cronPattern: EVERY_DAY, runJob: deleteExpiredTokens },
+  { name: "deleteOrphanedFiles", cronPattern: EVERY_DAY, runJob: deleteOrphanedFiles },
 ];
 
 /** Runs `job` now and then on its schedule, never twice at once. The returned function waits for a run to end. */
