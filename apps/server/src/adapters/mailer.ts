@@ -9,8 +9,21 @@ export interface Mail {
   text: string;
 }
 
+/** The SMTP server is working, and refused this recipient or message with a permanent (5xx) reply. */
+export class MailRejectedError extends Error {}
+
 export interface Mailer {
   sendMail(mail: Mail): Promise<void>;
+}
+
+interface SmtpError extends Error {
+  command?: string;
+  responseCode?: number;
+}
+
+/** A refused login or sender is a fault of the configuration, not of one mail, so it counts as an outage. */
+function isPermanentRejection({ command, responseCode = 0 }: SmtpError): boolean {
+  return responseCode >= 500 && (command === "RCPT TO" || command === "DATA");
 }
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
@@ -22,7 +35,9 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   });
   return {
     async sendMail(mail) {
-      await transport.sendMail({ ...mail, from });
+      await transport.sendMail({ ...mail, from }).catch((error: SmtpError) => {
+        throw isPermanentRejection(error) ? new MailRejectedError(`recipient=${mail.to}: ${error.message}`) : error;
+      });
     },
   };
 }

@@ -12,5 +12,7 @@ export const queuedMails = sqliteTable("queued_mails", {
   linkUserId: text().references(() => users.id),
   linkPurpose: text({ enum: ["invitation", "reset"] }),
   attempts: integer().notNull().default(0),
+  /** Number of attempts that the SMTP server refused with a permanent reply. */
+  rejectionCount: integer().notNull().default(0),
   nextAttemptAt: text().notNull(),
 });

@@ -2,7 +2,7 @@ import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, type Language } from "@ottemp
 import escapeHtml from "escape-html";
 
 export type SetPasswordPageState =
-  | { view: "form"; token: string; error?: "invalidLength" | "mismatch" }
+  | { view: "form"; token: string; email: string; error?: "invalidLength" | "mismatch" }
   | { view: "saved"; serverUrl: string }
   | { view: "expired" };
 
@@ -11,25 +11,29 @@ const TEXT = {
     form: "Choose your password",
     saved: "Password saved",
     expired: "This link no longer works",
+    email: "E-mail",
     password: "New password",
     confirmation: "Repeat the password",
     invalidLength: `Use ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters.`,
     mismatch: "The two passwords differ.",
     submit: "Save password",
     savedHint: "Open the Ottempera app and sign in. If it asks for the server address, enter:",
-    expiredHint: "It was already used or has expired. In the app, tap “Forgot your password?” to get a new one.",
+    expiredHint:
+      "It was already used or has expired. If you have just saved a password, sign in with it. Otherwise, in the app, tap “Forgot your password?” to get a new link.",
   },
   it: {
     form: "Scegli la password",
     saved: "Password salvata",
     expired: "Questo link non è più valido",
+    email: "E-mail",
     password: "Nuova password",
     confirmation: "Ripeti la password",
     invalidLength: `Usa da ${MIN_PASSWORD_LENGTH} a ${MAX_PASSWORD_LENGTH} caratteri.`,
     mismatch: "Le due password non coincidono.",
     submit: "Salva password",
     savedHint: "Apri l'app Ottempera e accedi. Se chiede l'indirizzo del server, inserisci:",
-    expiredHint: "È già stato usato oppure è scaduto. Nell'app tocca “Password dimenticata?” per riceverne uno nuovo.",
+    expiredHint:
+      "È già stato usato oppure è scaduto. Se hai appena salvato una password, accedi con quella. Altrimenti, nell'app tocca “Password dimenticata?” per ricevere un nuovo link.",
   },
 };
 
@@ -41,6 +45,7 @@ const STYLE = `
   label { display: block; margin-top: 16px; font-size: 14px; }
   input, button { box-sizing: border-box; width: 100%; min-height: 48px; border-radius: 10px; font-size: 16px; }
   input { margin-top: 4px; padding: 0 12px; border: 1px solid #64748b; }
+  input[readonly] { border-color: #e2e8f0; background: #f8fafc; color: #475569; }
   button { margin-top: 24px; border: 0; background: #1e3a5f; color: #fff; font-weight: 600; }
   strong { overflow-wrap: anywhere; }
   [role="alert"] { color: #b91c1c; }`;
@@ -57,6 +62,7 @@ function renderContent(language: Language, state: SetPasswordPageState): string 
   return `<form method="post" action="set-password">
     ${state.error ? `<p role="alert">${text[state.error]}</p>` : `<p>${text.invalidLength}</p>`}
     <input type="hidden" name="token" value="${escapeHtml(state.token)}">
+    <label>${text.email}<input type="email" autocomplete="username" readonly value="${escapeHtml(state.email)}"></label>
     <label>${text.password}<input name="password" ${attributes}></label>
     <label>${text.confirmation}<input name="confirmation" ${attributes}></label>
     <button>${text.submit}</button>

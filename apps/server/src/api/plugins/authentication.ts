@@ -30,7 +30,8 @@ export function registerAuthentication(app: ApiInstance): void {
     if (typeof orgId !== "string") {
       throw new ApiError("invalid_request", "X-Organization-Id header is required");
     }
-    request.readContext = { database, now, ...getActiveMembership(database, request.session.userId, orgId) };
+    const membership = getActiveMembership(database, request.session.userId, orgId.toLowerCase());
+    request.readContext = { database, now, ...membership };
 
     // A write that was stored before the member lost the permission must not be reported as refused when it is retried.
     const retriedKey = hasPermission(request.readContext.member.role, permission)

@@ -11,6 +11,7 @@ export function registerRequestLog(app: ApiInstance): void {
       method: request.method,
       route: request.routeOptions.url,
       status: reply.statusCode,
+      clientAddress: request.ip,
       durationMs: Math.round(reply.elapsedTime),
     };
     request.log[level](entry, "request completed");

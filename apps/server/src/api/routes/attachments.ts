@@ -73,8 +73,13 @@ export function registerAttachmentRoutes(app: ApiInstance): void {
       schema: { summary: "Download an attachment", params: idParamsSchema },
     },
     async (request, reply) => {
-      const { fileName, mime, storageKey } = getRecord(request.readContext, "attachments", request.params.id);
-      return sendDownload(reply, fileName, mime, await app.dependencies.fileStorage.readFile(storageKey));
+      const { fileName, mime, sizeBytes, storageKey } = getRecord(
+        request.readContext,
+        "attachments",
+        request.params.id,
+      );
+      const content = await app.dependencies.fileStorage.readFile(storageKey);
+      return sendDownload(reply.header("Content-Length", sizeBytes), fileName, mime, content);
     },
   );
 

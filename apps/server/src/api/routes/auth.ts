@@ -1,3 +1,5 @@
+import { setTimeout } from "node:timers/promises";
+
 import {
   changePasswordSchema,
   loginResponseSchema,
@@ -17,6 +19,8 @@ import type { ApiInstance } from "../types";
 const MAX_FAILED_PASSWORD_ATTEMPTS = 10;
 const MAX_RESET_REQUESTS = 5;
 const ATTEMPT_WINDOW_SECONDS = 15 * 60;
+// Hides the time of the commit, which only a known address causes.
+const MIN_RESET_RESPONSE_MS = 100;
 
 const config = { permission: "public" } as const;
 const emptyResponse = { 200: z.object({}) };
@@ -60,7 +64,10 @@ export function registerAuthRoutes(app: ApiInstance): void {
     { config, schema: { summary: "Send a password reset link", body: resetPasswordSchema, response: emptyResponse } },
     async ({ body, ip }) => {
       await resetRateLimit.countAttempt(`${body.email} ${ip}`);
-      await runTransaction(dependencies, (transaction) => requestPasswordReset(transaction, body.email));
+      await Promise.all([
+        runTransaction(dependencies, (transaction) => requestPasswordReset(transaction, body.email)),
+        setTimeout(MIN_RESET_RESPONSE_MS),
+      ]);
       return {};
     },
   );

@@ -1,12 +1,13 @@
 // The page that invitation and reset links open. It is a plain form and needs no script.
 import formBody from "@fastify/formbody";
-import { newPasswordSchema } from "@ottempera/domain";
+import { ApiError, newPasswordSchema } from "@ottempera/domain";
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
 
 import type { Dependencies } from "../../core/context";
 import { findLinkUserId } from "../../services/auth/passwordLinks";
 import { setPassword } from "../../services/auth/passwords";
+import { findUserById } from "../../services/auth/users";
 import { renderSetPasswordPage, type SetPasswordPageState } from "../pages/setPasswordPage";
 import type { ApiInstance } from "../types";
 
@@ -19,7 +20,9 @@ function sendPage(reply: FastifyReply, state: SetPasswordPageState): FastifyRepl
 }
 
 function getLinkState({ database, clock }: Dependencies, token: string): SetPasswordPageState {
-  return findLinkUserId(database, token, clock.getCurrentTime()) ? { view: "form", token } : { view: "expired" };
+  const userId = findLinkUserId(database, token, clock.getCurrentTime());
+  const user = userId && findUserById(database, userId);
+  return user ? { view: "form", token, email: user.email } : { view: "expired" };
 }
 
 async function submitForm(
@@ -36,7 +39,15 @@ async function submitForm(
   if (password !== confirmation) {
     return { ...linkState, error: "mismatch" };
   }
-  await setPassword(dependencies, { token, password });
+  try {
+    await setPassword(dependencies, { token, password });
+  } catch (error) {
+    // A concurrent submission used the link first.
+    if (error instanceof ApiError && error.code === "invalid_link") {
+      return { view: "expired" };
+    }
+    throw error;
+  }
   return { view: "saved", serverUrl: dependencies.config.PUBLIC_URL };
 }
 

@@ -4,7 +4,7 @@ import { and, eq, ne } from "drizzle-orm";
 import type { Session } from "./authentication";
 import { hashPassword, verifyPassword } from "./passwordHash";
 import { getLinkUserId } from "./passwordLinks";
-import { findUserByEmail, listUserMemberships } from "./users";
+import { findUserByEmail, findUserById, listUserMemberships } from "./users";
 import type { Dependencies, Transaction } from "../../core/context";
 import { updateRecord } from "../../core/recordWrites";
 import { runTransaction } from "../../core/transaction";
@@ -61,10 +61,14 @@ export async function changePassword(
   { userId, sessionId }: Session,
   request: ChangePasswordRequest,
 ): Promise<void> {
-  const user = dependencies.database.select().from(users).where(eq(users.id, userId)).get();
-  if (!(await verifyPassword(user?.passwordHash, request.currentPassword))) {
-    throw new ApiError("current_password_incorrect", `currentPassword is incorrect for userId=${userId}`);
-  }
-  const passwordHash = await hashPassword(request.newPassword);
-  await runTransaction(dependencies, (transaction) => storePasswordHash(transaction, userId, passwordHash, sessionId));
+  const currentHash = findUserById(dependencies.database, userId)?.passwordHash;
+  const isPasswordCorrect = await verifyPassword(currentHash, request.currentPassword);
+  const newHash = await hashPassword(request.newPassword);
+  await runTransaction(dependencies, (transaction) => {
+    // The user is read again, so that this request cannot undo a reset that committed during the hashing.
+    if (!isPasswordCorrect || findUserById(transaction.database, userId)?.passwordHash !== currentHash) {
+      throw new ApiError("current_password_incorrect", `currentPassword is incorrect for userId=${userId}`);
+    }
+    storePasswordHash(transaction, userId, newHash, sessionId);
+  });
 }

@@ -16,6 +16,10 @@ export function findUserByEmail(database: Database, email: string): User | undef
   return database.select().from(users).where(eq(users.email, email)).get();
 }
 
+export function findUserById(database: Database, userId: string): User | undefined {
+  return database.select().from(users).where(eq(users.id, userId)).get();
+}
+
 export function findOrCreateUser({ database }: Transaction, email: string): User {
   return (
     findUserByEmail(database, email) ?? database.insert(users).values({ id: randomUUID(), email }).returning().get()
