@@ -133,6 +133,12 @@ CREATE TABLE `audit_events` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `audit_events_sequence` ON `audit_events` (`org_id`,`sequence`);--> statement-breakpoint
 CREATE INDEX `audit_events_entity` ON `audit_events` (`entity_id`,`sequence`);--> statement-breakpoint
+CREATE INDEX `audit_events_supervisory` ON `audit_events` (`org_id`,`sequence`) WHERE (case entity_type
+  when 'activity' then action in ('mark_overdue', 'cancel')
+    or (action = 'update' and instr(diff, '"dueDate":') > 0)
+    or (action = 'complete' and instr(diff, '"isOnTimeByDeviceClockOnly":') > 0)
+  when 'approval_request' then action in ('reject', 'refuse_self_approval', 'refuse_over_limit_approval')
+  else entity_type in ('non_conformity', 'process', 'member', 'module', 'offense_exclusion') end);--> statement-breakpoint
 CREATE INDEX `audit_events_time` ON `audit_events` (`org_id`,`at`,`sequence`);--> statement-breakpoint
 CREATE INDEX `audit_events_action` ON `audit_events` (`org_id`,`action`,`at`,`sequence`);--> statement-breakpoint
 CREATE INDEX `audit_events_type` ON `audit_events` (`org_id`,`entity_type`,`at`,`sequence`,`action`);--> statement-breakpoint
