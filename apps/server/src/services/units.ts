@@ -7,6 +7,7 @@ import {
   type UpdateUnitRequest,
 } from "@ottempera/domain";
 
+import { openModelReview } from "./model/review";
 import type { AuditedContext } from "../core/context";
 import { getUnarchivedRecord, listRecords } from "../core/recordQueries";
 import { archiveRecord, insertRecord, updateRecord } from "../core/recordWrites";
@@ -15,6 +16,7 @@ export function createUnit(context: AuditedContext, request: CreateUnitRequest):
   const parent = getUnarchivedRecord(context, "units", request.parentId);
   assertValidUnitParent(listRecords(context, "units"), request.id, parent.id);
   const unit = insertRecord(context, "units", request);
+  openModelReview(context);
   return unit;
 }
 
@@ -27,6 +29,7 @@ export function updateUnit(context: AuditedContext, unitId: string, { version, .
   }
   const updatedUnit = updateRecord(context, "units", unit, edit);
   if (updatedUnit.version !== unit.version) {
+    openModelReview(context);
   }
   return updatedUnit;
 }
@@ -47,5 +50,6 @@ export function archiveUnit(context: AuditedContext, unitId: string, version: nu
     updateRecord(context, "processes", process, { unitId: unit.parentId ?? undefined }, { raisesVersion: false });
   }
   const archivedUnit = archiveRecord(context, "units", unit);
+  openModelReview(context);
   return archivedUnit;
 }

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { CollectionName } from "./collections";
-import { idSchema, timestampSchema } from "./common";
+import { calendarDateSchema, idSchema, languageSchema, pageQuerySchema, timestampSchema } from "./common";
 
 export const ENTITY_TYPE_BY_COLLECTION = {
   organizations: "organization",
@@ -68,3 +68,31 @@ export const auditEventSchema = z.object({
   hash: z.string(),
 });
 export type AuditEvent = z.infer<typeof auditEventSchema>;
+
+const auditFilterSchema = z
+  .object({
+    actorId: idSchema,
+    entityType: entityTypeSchema,
+    /** Matches the events of the record and of its attachments. */
+    entityId: idSchema,
+    action: auditActionSchema,
+    /** Both dates are inclusive, on the calendar of the organization's time zone. */
+    from: calendarDateSchema,
+    to: calendarDateSchema,
+  })
+  .partial();
+export type AuditFilter = z.infer<typeof auditFilterSchema>;
+
+export const listAuditEventsSchema = pageQuerySchema.extend(auditFilterSchema.shape);
+export type ListAuditEventsQuery = z.infer<typeof listAuditEventsSchema>;
+
+export const exportAuditEventsSchema = auditFilterSchema.extend({ language: languageSchema.optional() });
+
+export const AUDIT_EXPORT_FILE_NAMES = { en: "audit-log.csv", it: "registro-di-audit.csv" };
+
+export const auditVerificationSchema = z.object({
+  isChainValid: z.boolean(),
+  eventCount: z.int(),
+  headHash: z.string(),
+});
+export type AuditVerification = z.infer<typeof auditVerificationSchema>;

@@ -1,1 +1,28 @@
-export const audit = {};
+export const audit = {
+  empty: "No events yet",
+  emptyHint: "Every change appears here once it reaches the server.",
+  person: "Person",
+  recordType: "Record type",
+  action: "Action",
+  period: "Period",
+  from: "From",
+  to: "To",
+  fromDate: "From {{date}}",
+  toDate: "Until {{date}}",
+  periodOrder: "The last day cannot be before the first.",
+  applyPeriod: "Apply",
+  moreDetails_one: "{{count}} more detail",
+  moreDetails_other: "{{count}} more details",
+  eventPosition: "Event no. {{sequence}} · {{time}}",
+  openRecord: "Open the record",
+  export: "Export CSV",
+  verify: "Verify",
+  verification: {
+    title: "Integrity of the log",
+    valid: "The chain of {{count}} events is unbroken.",
+    invalid: "The chain is broken at event no. {{sequence}}, which was changed or removed. Tell the supervisory body.",
+    headHash: "Hash of the last verified event",
+    headHashHint:
+      "Keep this hash outside the server: only an earlier hash can show that the log was later shortened or rewritten.",
+  },
+};

@@ -1,1 +1,3 @@
-export const records = {};
+export const records = {
+  notOnDevice: "Not on this device",
+};

@@ -1,3 +1,5 @@
 import type { records as english } from "../en/records";
 
-export const records: typeof english = {};
+export const records: typeof english = {
+  notOnDevice: "Non presente sul dispositivo",
+};

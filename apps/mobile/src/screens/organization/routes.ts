@@ -2,6 +2,7 @@ import type { RouteTable } from "../routeTypes";
 
 export type OrganizationRouteParams = {
   Organization: { tab?: "units" | "people" } | undefined;
+  MemberDetail: { memberId: string };
   ApprovalLimits: undefined;
   Reassignment: { memberId: string };
 };
