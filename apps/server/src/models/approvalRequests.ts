@@ -1,5 +1,5 @@
 import type { ApprovalStatus } from "@ottempera/domain";
-import { index, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import { members } from "./members";
 import { processes } from "./processes";
@@ -18,9 +18,9 @@ export const approvalRequests = sqliteTable(
     requesterId: text()
       .notNull()
       .references(() => members.id),
-    approverId: text()
-      .notNull()
-      .references(() => members.id),
+    approverId: text().references(() => members.id),
+    amountCents: integer(),
+    counterparty: text(),
     status: text().$type<ApprovalStatus>().notNull(),
     comment: text(),
     decidedAt: text(),

@@ -10,3 +10,9 @@ export const delegationSchema = baseRecordSchema.extend({
   endDate: calendarDateSchema,
 });
 export type Delegation = z.infer<typeof delegationSchema>;
+
+/** The delegator is always the caller. Strict, so a `delegatorId` is refused, not ignored. */
+export const createDelegationSchema = delegationSchema
+  .pick({ id: true, delegateId: true, startDate: true, endDate: true })
+  .strict();
+export type CreateDelegationRequest = z.infer<typeof createDelegationSchema>;

@@ -13,6 +13,12 @@ import {
 } from "./common";
 import { MAX_PROCESS_STEPS } from "./limits";
 
+function hasUniqueValues(values: string[]): boolean {
+  return new Set(values).size === values.length;
+}
+
+const duplicateError = { error: "values must be unique" };
+
 export const processTypeSchema = z.enum(["administrative", "authorization", "legal_obligation"]);
 export type ProcessType = z.infer<typeof processTypeSchema>;
 
@@ -34,7 +40,9 @@ export type ProcessStep = z.infer<typeof processStepSchema>;
 
 export const processStepsInputSchema = z
   .array(processStepSchema.partial({ id: true, order: true }))
-  .max(MAX_PROCESS_STEPS);
+  .max(MAX_PROCESS_STEPS)
+  .refine((steps) => hasUniqueValues(steps.flatMap((step) => step.id ?? [])), { error: "step ids must be unique" });
+export type ProcessStepInput = z.infer<typeof processStepsInputSchema>[number];
 
 export const isoClauseSchema = z.object({ standard: keySchema, clause: z.string().regex(/^\d{1,2}(\.\d{1,2}){0,3}$/) });
 export type IsoClause = z.infer<typeof isoClauseSchema>;
@@ -49,11 +57,11 @@ const editableFieldsSchema = z.object({
   riskLevel: riskLevelSchema,
   legalReference: z.string().trim().max(500).nullable(),
   steps: processStepsInputSchema,
-  siteIds: z.array(idSchema).max(2000),
-  assetIds: z.array(idSchema).max(2000),
+  siteIds: z.array(idSchema).max(2000).refine(hasUniqueValues, duplicateError),
+  assetIds: z.array(idSchema).max(2000).refine(hasUniqueValues, duplicateError),
   isoClauses: z.array(isoClauseSchema).max(200),
   /** Predicate offense families of Decree 231/2001. */
-  offenseKeys: z.array(keySchema).max(100),
+  offenseKeys: z.array(keySchema).max(100).refine(hasUniqueValues, duplicateError),
   /** The written decision protocol, Decree 231/2001 art. 6(2)(b). */
   protocol: textSchema,
   amountCents: centsSchema.nullable(),

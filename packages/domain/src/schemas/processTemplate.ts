@@ -1,11 +1,13 @@
 import { z } from "zod";
 
 import { checklistItemSchema, intervalMonthsSchema, recurrenceSchema } from "./activity";
-import { baseRecordSchema, keySchema, textSchema, titleSchema } from "./common";
+import { baseRecordSchema, idSchema, keySchema, textSchema, titleSchema, versionedRequestSchema } from "./common";
 import { MAX_CHECKLIST_ITEMS } from "./limits";
-import { processStepSchema, processTypeSchema, riskLevelSchema } from "./process";
+import { processStepSchema, processStepsInputSchema, processTypeSchema, riskLevelSchema } from "./process";
 
-const templateActivitySchema = z.object({
+export const MAX_TEMPLATE_ACTIVITIES = 50;
+
+export const templateActivitySchema = z.object({
   title: titleSchema,
   /** Days from the creation of the process to the first due date. */
   dueInDays: z.int().min(0).max(3650),
@@ -18,13 +20,27 @@ const templateActivitySchema = z.object({
     .default([]),
 });
 
-export const processTemplateSchema = baseRecordSchema.extend({
+const editableFieldsSchema = z.object({
   title: titleSchema,
   description: textSchema,
   moduleKey: keySchema,
   type: processTypeSchema,
   riskLevel: riskLevelSchema,
+  steps: processStepsInputSchema,
+  activities: z.array(templateActivitySchema).max(MAX_TEMPLATE_ACTIVITIES),
+});
+
+export const processTemplateSchema = baseRecordSchema.extend({
+  ...editableFieldsSchema.shape,
   steps: z.array(processStepSchema),
-  activities: z.array(templateActivitySchema).max(50),
 });
 export type ProcessTemplate = z.infer<typeof processTemplateSchema>;
+
+export const createProcessTemplateSchema = editableFieldsSchema
+  .partial()
+  .required({ title: true, type: true })
+  .extend({ id: idSchema });
+export type CreateProcessTemplateRequest = z.infer<typeof createProcessTemplateSchema>;
+
+export const updateProcessTemplateSchema = versionedRequestSchema.extend(editableFieldsSchema.partial().shape);
+export type UpdateProcessTemplateRequest = z.infer<typeof updateProcessTemplateSchema>;

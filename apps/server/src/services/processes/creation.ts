@@ -1,13 +1,34 @@
 import { randomUUID } from "node:crypto";
 
-import { buildNewProcess, type CreateProcessRequest, type Process } from "@ottempera/domain";
+import {
+  addCalendarDays,
+  buildNewProcess,
+  getCalendarDate,
+  type CreateProcessRequest,
+  type Process,
+  type ProcessTemplate,
+} from "@ottempera/domain";
 
+import { assertProcessReferences } from "./references";
 import type { AuditedContext } from "../../core/context";
 import { generateReference } from "../../core/counters";
-import { getUnarchivedRecord } from "../../core/recordQueries";
+import { getRecord, getUnarchivedRecord } from "../../core/recordQueries";
 import { insertRecord } from "../../core/recordWrites";
-import { getActiveMember } from "../members/queries";
-import { assertModuleEnabled } from "../modules";
+import { createActivity } from "../activities/editing";
+
+function createDefaultActivities(context: AuditedContext, process: Process, template: ProcessTemplate): void {
+  const today = getCalendarDate(context.now, context.organization.timeZone);
+  for (const { dueInDays, checklistItems, ...fields } of template.activities) {
+    createActivity(context, {
+      ...fields,
+      id: randomUUID(),
+      processId: process.id,
+      assigneeId: process.ownerId,
+      dueDate: addCalendarDays(today, dueInDays),
+      checklistItems: checklistItems.map((item) => ({ ...item, id: randomUUID(), checked: false, outcome: null })),
+    });
+  }
+}
 
 /** `obligationKey` names the catalog obligation that the process adopts. */
 export function createProcess(
@@ -15,10 +36,14 @@ export function createProcess(
   request: CreateProcessRequest,
   obligationKey: string | null = null,
 ): Process {
-  const process = buildNewProcess(context, request, getActiveMember(context, request.ownerId), randomUUID);
-  assertModuleEnabled(context, process.moduleKey);
-  getUnarchivedRecord(context, "units", process.unitId);
-  process.siteIds.forEach((siteId) => getUnarchivedRecord(context, "sites", siteId));
-  process.assetIds.forEach((assetId) => getUnarchivedRecord(context, "assets", assetId));
-  return insertRecord(context, "processes", { ...process, obligationKey, reference: generateReference(context, "PR") });
+  const owner = getRecord(context, "members", request.ownerId);
+  const template = request.templateId ? getUnarchivedRecord(context, "processTemplates", request.templateId) : null;
+  const newProcess = buildNewProcess(context, request, { owner, template }, randomUUID);
+  assertProcessReferences(context, newProcess);
+  const reference = generateReference(context, "PR");
+  const process = insertRecord(context, "processes", { ...newProcess, obligationKey, reference });
+  if (template) {
+    createDefaultActivities(context, process, template);
+  }
+  return process;
 }

@@ -4,29 +4,46 @@ import {
   type Member,
   type Organization,
   type Process,
+  type ProcessStatus,
+  type ProcessTemplate,
 } from "../../schemas";
 import type { NewRecord } from "../records";
+import { assertCanWriteProcess, assertValidOwner } from "./access";
+import { assertNoActivationBlocker, listActivationBlockers } from "./activation";
 import { isApprovalStep, normalizeSteps } from "./steps";
+import { assertTemplateChainKept } from "./templates";
 
-/** Returns the process that `request` describes. `context.member` is null when the system creates it. */
+function getInitialStatus(
+  fields: Omit<NewRecord<Process>, "status">,
+  requestedStatus: CreateProcessRequest["status"],
+): ProcessStatus {
+  if (requestedStatus === "draft" || fields.steps.some(isApprovalStep)) {
+    return "draft";
+  }
+  if (requestedStatus === "active") {
+    assertNoActivationBlocker(fields);
+  }
+  return listActivationBlockers(fields).length > 0 ? "draft" : "active";
+}
+
+/** Returns the process that `request` describes. `member` is null when the system creates it. */
 export function buildNewProcess(
-  context: { organization: Organization; member: Member | null },
+  { organization, member }: { organization: Organization; member: Member | null },
   request: CreateProcessRequest,
-  owner: Member,
+  { owner, template }: { owner: Member; template: ProcessTemplate | null },
   generateId: () => string,
 ): NewRecord<Process> {
-  const steps = normalizeSteps(request.steps ?? [], request.type, context.organization.language, generateId);
-  return {
+  const fields = {
     id: request.id,
-    moduleKey: request.moduleKey ?? CORE_MODULE_KEY,
+    moduleKey: request.moduleKey ?? template?.moduleKey ?? CORE_MODULE_KEY,
     type: request.type,
     title: request.title,
-    description: request.description ?? "",
+    description: request.description ?? template?.description ?? "",
     ownerId: owner.id,
     unitId: request.unitId ?? owner.unitId,
-    riskLevel: request.riskLevel ?? "medium",
+    riskLevel: request.riskLevel ?? template?.riskLevel ?? "medium",
     legalReference: request.legalReference ?? null,
-    steps,
+    steps: normalizeSteps(request.steps ?? template?.steps ?? [], request.type, organization.language, generateId),
     siteIds: request.siteIds ?? [],
     assetIds: request.assetIds ?? [],
     isoClauses: request.isoClauses ?? [],
@@ -34,10 +51,17 @@ export function buildNewProcess(
     protocol: request.protocol ?? "",
     amountCents: request.amountCents ?? null,
     counterparty: request.counterparty ?? null,
-    status: steps.some(isApprovalStep) ? "draft" : (request.status ?? "active"),
     reference: null,
-    createdBy: context.member?.id ?? null,
-    templateId: request.templateId ?? null,
+    createdBy: member?.id ?? null,
+    templateId: template?.id ?? null,
     obligationKey: null,
   };
+  if (member) {
+    assertCanWriteProcess(member, fields);
+  }
+  if (member && template) {
+    assertTemplateChainKept(member, template, fields);
+  }
+  assertValidOwner(owner);
+  return { ...fields, status: getInitialStatus(fields, request.status) };
 }

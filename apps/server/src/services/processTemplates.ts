@@ -1,0 +1,40 @@
+import { randomUUID } from "node:crypto";
+
+import {
+  assertCurrentVersion,
+  buildNewProcessTemplate,
+  getProcessTemplateChanges,
+  type CreateProcessTemplateRequest,
+  type ProcessTemplate,
+  type UpdateProcessTemplateRequest,
+} from "@ottempera/domain";
+
+import { assertProcessReferences } from "./processes/references";
+import type { WriteContext } from "../core/context";
+import { getUnarchivedRecord } from "../core/recordQueries";
+import { archiveRecord, insertRecord, updateRecord } from "../core/recordWrites";
+
+export function createProcessTemplate(context: WriteContext, request: CreateProcessTemplateRequest): ProcessTemplate {
+  const template = buildNewProcessTemplate(request, context.organization.language, randomUUID);
+  assertProcessReferences(context, template);
+  return insertRecord(context, "processTemplates", template);
+}
+
+/** Processes that were created from the template keep their copies. */
+export function updateProcessTemplate(
+  context: WriteContext,
+  templateId: string,
+  { version, ...edit }: UpdateProcessTemplateRequest,
+): ProcessTemplate {
+  const template = getUnarchivedRecord(context, "processTemplates", templateId);
+  assertCurrentVersion(template, version);
+  const changes = getProcessTemplateChanges(template, edit, context.organization.language, randomUUID);
+  assertProcessReferences(context, changes);
+  return updateRecord(context, "processTemplates", template, changes);
+}
+
+export function archiveProcessTemplate(context: WriteContext, templateId: string, version: number): ProcessTemplate {
+  const template = getUnarchivedRecord(context, "processTemplates", templateId);
+  assertCurrentVersion(template, version);
+  return archiveRecord(context, "processTemplates", template);
+}
