@@ -8,6 +8,7 @@ import { getAssetCategoryName } from "../modules/assetCategories";
 import { findModule, findObligation } from "../modules/catalog";
 import { findOffenseFamily } from "../modules/offenseFamilies";
 import { SECTORS } from "../modules/sectors";
+import { UNSCHEDULED_REVIEW_KEY } from "../rules/controls/model";
 import {
   COLLECTION_BY_OWNER_TYPE,
   ENTITY_TYPE_BY_COLLECTION,
@@ -103,6 +104,9 @@ export function formatModuleKey(key: string, { language }: LanguageContext): str
 }
 
 export function formatObligationKey(key: string, { language }: LanguageContext): string {
+  if (key === UNSCHEDULED_REVIEW_KEY) {
+    return { en: "Unscheduled review of the model", it: "Riesame straordinario del Modello" }[language];
+  }
   return findObligation(key)?.title[language] ?? key;
 }
 

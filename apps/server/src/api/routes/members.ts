@@ -2,6 +2,7 @@ import {
   createMemberSchema,
   idParamsSchema,
   memberSchema,
+  reassignWorkSchema,
   updateMemberSchema,
   updatePreferencesSchema,
   versionedRequestSchema,
@@ -10,6 +11,7 @@ import {
 
 import { inviteMember, resendInvitation } from "../../services/members/creation";
 import { updateMember, updateOwnPreferences } from "../../services/members/editing";
+import { reassignWork } from "../../services/members/reassignment";
 import type { ApiInstance } from "../types";
 import { runWrite } from "../write";
 
@@ -58,6 +60,20 @@ export function registerMemberRoutes(app: ApiInstance): void {
       schema: { summary: "Send an invitation again", params: idParamsSchema, body: versionedRequestSchema, response },
     },
     (request) => runWrite(request, (context) => resendInvitation(context, request.params.id, request.body.version)),
+  );
+
+  app.post(
+    "/members/:id/reassign",
+    {
+      config: { permission: "work.reassign" },
+      schema: {
+        summary: "Reassign a member's current work",
+        params: idParamsSchema,
+        body: reassignWorkSchema,
+        response,
+      },
+    },
+    (request) => runWrite(request, (context) => reassignWork(context, request.params.id, request.body)),
   );
 
   app.put(

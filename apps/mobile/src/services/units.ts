@@ -1,0 +1,80 @@
+import {
+  assertValidUnitParent,
+  getChangedFields,
+  listUnitDeletionBlockers,
+  type CreateUnitRequest,
+  type OrgUnit,
+  type UnitContents,
+  type UpdateUnitRequest,
+} from "@ottempera/domain";
+
+import type { CommandContext, QueryContext } from "./context";
+import { listRecords } from "./records";
+import { units } from "../database/schema";
+import { matchSearch } from "../database/search";
+import { enqueueCreate, enqueueUpdate } from "../sync/enqueue";
+
+export interface UnitNode extends UnitContents {
+  unit: OrgUnit;
+  /** 0 for the root unit. */
+  depth: number;
+}
+
+async function createContentCounter(context: QueryContext): Promise<(unitId: string) => UnitContents> {
+  const allUnits = await listRecords(context, "units");
+  const members = await listRecords(context, "members");
+  const sites = await listRecords(context, "sites");
+  return (unitId) => ({
+    childCount: allUnits.filter((unit) => unit.parentId === unitId).length,
+    memberCount: members.filter((member) => member.unitId === unitId).length,
+    siteCount: sites.filter((site) => site.unitId === unitId).length,
+  });
+}
+
+/** Returns the units that match `search`, depth first, with siblings by name. */
+export async function listUnitTree(context: QueryContext, search?: string): Promise<UnitNode[]> {
+  const allUnits = await listRecords(context, "units");
+  const matchingIds = new Set((await listRecords(context, "units", matchSearch(units, search))).map(({ id }) => id));
+  const countContents = await createContentCounter(context);
+
+  function listNodes(parentId: string | null, depth: number): UnitNode[] {
+    return allUnits
+      .filter((unit) => unit.parentId === parentId)
+      .flatMap((unit) => [{ unit, depth, ...countContents(unit.id) }, ...listNodes(unit.id, depth + 1)]);
+  }
+
+  return listNodes(null, 0).filter(({ unit }) => matchingIds.has(unit.id));
+}
+
+export async function createUnit(context: CommandContext, fields: Omit<CreateUnitRequest, "id">): Promise<OrgUnit> {
+  const body = { ...fields, id: context.adapters.system.generateId() };
+  assertValidUnitParent(await listRecords(context, "units"), body.id, body.parentId);
+  return enqueueCreate(context, "units", { label: body.name, path: "/units", body, newRecord: body });
+}
+
+export async function updateUnit(
+  context: CommandContext,
+  unit: OrgUnit,
+  edit: Omit<UpdateUnitRequest, "version">,
+): Promise<void> {
+  const changedFields = getChangedFields(unit, edit);
+  if (changedFields.parentId) {
+    assertValidUnitParent(await listRecords(context, "units"), unit.id, changedFields.parentId);
+  }
+  await enqueueUpdate(context, "units", unit, {
+    action: "update",
+    label: unit.name,
+    path: `/units/${unit.id}`,
+    body: changedFields,
+    changedFields,
+  });
+}
+
+export async function archiveUnit(context: CommandContext, unit: OrgUnit): Promise<void> {
+  const countContents = await createContentCounter(context);
+  const [blocker] = listUnitDeletionBlockers(unit, countContents(unit.id));
+  if (blocker) {
+    throw blocker;
+  }
+  await enqueueUpdate(context, "units", unit, { action: "archive", label: unit.name, path: `/units/${unit.id}` });
+}
