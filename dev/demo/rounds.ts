@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { listRoundEntries, type Activity } from "@ottempera/domain";
+import { buildPassedOutcomes, listRoundEntries, type Activity } from "@ottempera/domain";
 
 import type { WriteContext } from "../../apps/server/src/core/context";
 import { listRecords } from "../../apps/server/src/core/recordQueries";
@@ -16,7 +16,7 @@ export function recordRoundResults(context: WriteContext, round: Activity, maxCo
       assetId: asset.id,
       activityId: round.id,
       result: "passed",
-      checklistOutcomes: round.checklistItems.map(({ id, text }) => ({ id, text, outcome: "passed" })),
+      checklistOutcomes: buildPassedOutcomes(round),
     });
   }
 }

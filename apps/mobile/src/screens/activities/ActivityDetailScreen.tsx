@@ -4,7 +4,9 @@ import { useTranslation } from "react-i18next";
 
 import { ActivityCard } from "../../components/activities/ActivityCard";
 import { AttachmentSection } from "../../components/attachments/AttachmentSection";
+import { RoundSection } from "../../components/field/RoundSection";
 import { Page, QueryView } from "../../components/layout";
+import { NonConformitySection } from "../../components/nonConformities/NonConformitySection";
 import { Notice } from "../../components/ui";
 import { useProfile } from "../../hooks/useAccount";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
@@ -36,13 +38,18 @@ function ActivityDetailView({ detail }: { detail: ActivityDetail }): ReactElemen
       <ActivityMenu activity={activity} />
       <ActivityCard summary={detail} isHeader />
       {isFinished && <OutcomeSection detail={detail} />}
-      <ChecklistSection activity={activity} isEditable={isPerformable} />
+      {activity.assetCategory === null ? (
+        <ChecklistSection activity={activity} isEditable={isPerformable} />
+      ) : (
+        <RoundSection round={activity} isPerformable={isPerformable} />
+      )}
       <AttachmentSection
         title={t("activities.evidence")}
         ownerType="activity"
         owner={activity}
         attachments={attachments}
       />
+      <NonConformitySection activityId={activity.id} />
       <DetailsSection detail={detail} />
     </Page>
   );

@@ -1,5 +1,6 @@
 import {
   calculateNextSchedule,
+  countRemainingAssets,
   isActivityFinished,
   listCompletionBlockers,
   type Activity,
@@ -17,6 +18,7 @@ import { listAttachments } from "../attachments";
 import type { QueryContext } from "../context";
 import { findRecord, getRecord, listRecords } from "../records";
 import { needsReassignment, type ActivitySummary } from "./list";
+import { listCachedRoundEntries } from "../rounds/entries";
 
 export interface ActivityDetail extends ActivitySummary {
   process: Process;
@@ -33,7 +35,7 @@ export async function listActivityBlockers(context: QueryContext, activity: Acti
     activity,
     process: await getRecord(context, "processes", activity.processId),
     attachmentCount: (await listAttachments(context, activity.id)).length,
-    remainingAssetCount: 0,
+    remainingAssetCount: countRemainingAssets(await listCachedRoundEntries(context, activity)),
   });
 }
 

@@ -1,4 +1,5 @@
 import { buildNewSurvey, getSurveyedAssetChanges, type CreateSurveyRequest, type Survey } from "@ottempera/domain";
+import { max } from "date-fns";
 
 import type { StoredFile } from "../../adapters/files";
 import type { LocalChange } from "../../database/schema";
@@ -17,9 +18,9 @@ export async function createSurvey(
 ): Promise<Survey> {
   const asset = await getRecord(context, "assets", fields.assetId);
   const round = await findRecord(context, "activities", fields.activityId);
-  const takenAt = fields.takenAt ?? context.now.toISOString();
+  // A device clock that is behind must not date this survey before the one that it follows.
+  const takenAt = max([fields.takenAt ?? context.now, asset.lastSurveyAt ?? 0]).toISOString();
   const body = { ...fields, id: context.adapters.system.generateId(), takenAt };
-  // Only the server caps `takenAt`, because this device's clock may be behind.
   const newRecord = { ...buildNewSurvey(context, body, asset), takenAt };
   const assetChanges = getSurveyedAssetChanges(asset, newRecord, asset.lastSurveyAt);
   const sideEffects: LocalChange[] = [{ collection: "assets", baseRecord: asset, changedFields: assetChanges }];

@@ -1,13 +1,17 @@
 import {
   assetSchema,
+  attachmentSchema,
   createAssetSchema,
+  createPageSchema,
   idParamsSchema,
+  pageQuerySchema,
   updateAssetSchema,
   versionQuerySchema,
 } from "@ottempera/domain";
 
 import { getRecord } from "../../core/recordQueries";
 import { archiveAsset, createAsset, updateAsset } from "../../services/assets";
+import { listAssetPhotos } from "../../services/surveys/photos";
 import type { ApiInstance } from "../types";
 import { runWrite } from "../write";
 
@@ -21,6 +25,20 @@ export function registerAssetRoutes(app: ApiInstance): void {
       schema: { summary: "Get an asset", params: idParamsSchema, response },
     },
     (request) => getRecord(request.readContext, "assets", request.params.id),
+  );
+
+  app.get(
+    "/assets/:id/photos",
+    {
+      config: { permission: "records.read" },
+      schema: {
+        summary: "List the attachments of an asset's surveys, latest first",
+        params: idParamsSchema,
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(attachmentSchema) },
+      },
+    },
+    (request) => listAssetPhotos(request.readContext, request.params.id, request.query),
   );
 
   app.post(

@@ -15,7 +15,7 @@ export function parseAssetLabelPayload(text: string): string | null {
   return text.startsWith(LABEL_PREFIX) ? text.slice(LABEL_PREFIX.length) : null;
 }
 
-/** Returns both readings of a retail barcode: iOS reports UPC-A as EAN-13 with a leading zero, and Android omits it. */
+/** Returns both readings of a retail barcode: UPC-A is EAN-13 with a leading zero, which some scanners omit. */
 export function listRetailCodeVariants(code: string): string[] {
   if (/^\d{12}$/.test(code)) {
     return [code, `0${code}`];

@@ -64,3 +64,7 @@ export function assertRoundAcceptsAsset(round: Activity, asset: Asset): void {
     throw new ApiError("asset_not_in_round", message, { code: asset.code });
   }
 }
+
+export function buildPassedOutcomes(round: Activity): Survey["checklistOutcomes"] {
+  return round.checklistItems.map(({ id, text }) => ({ id, text, outcome: "passed" }));
+}

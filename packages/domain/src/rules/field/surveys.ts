@@ -1,15 +1,18 @@
-import type { Asset, Condition, CreateSurveyRequest, Member, Survey, Timestamp } from "../../schemas";
+import type { Asset, Condition, CreateSurveyRequest, Member, Survey, SurveyResult, Timestamp } from "../../schemas";
 import { capDeviceTime } from "../calendar";
 import type { NewRecord, RecordChanges } from "../records";
 
+/** Returns the condition that `result` implies for `asset` when the surveyor names none. */
+export function getImpliedCondition(asset: Asset, result: SurveyResult | null | undefined): Condition {
+  const isServiceable = asset.condition === "good" || asset.condition === "fair";
+  if (result === "passed" && !isServiceable) {
+    return "good";
+  }
+  return result === "failed" && isServiceable ? "poor" : asset.condition;
+}
+
 function getSurveyCondition({ condition, result }: CreateSurveyRequest, asset: Asset): Condition {
-  if (result === "not_found") {
-    return asset.condition;
-  }
-  if (result === "failed") {
-    return condition ?? (asset.condition === "out_of_service" ? "out_of_service" : "poor");
-  }
-  return condition ?? (asset.condition === "fair" ? "fair" : "good");
+  return condition === undefined || result === "not_found" ? getImpliedCondition(asset, result) : condition;
 }
 
 export function buildNewSurvey(
