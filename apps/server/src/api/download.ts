@@ -10,10 +10,11 @@ export function sendDownload(
   contentType: string,
   content: Readable | Buffer,
 ): FastifyReply {
+  const safeFileName = fileName.toWellFormed().replace(/[/\\]/g, "_");
   // The plain `filename` parameter is limited to ASCII; `filename*` carries the exact name.
-  const asciiFileName = fileName.replace(/[^\w .()-]/g, "_");
+  const asciiFileName = safeFileName.replace(/[^\w .()-]/g, "_");
   return reply
-    .header("Content-Disposition", contentDisposition(fileName, { fallback: asciiFileName }))
+    .header("Content-Disposition", contentDisposition(safeFileName, { fallback: asciiFileName }))
     .type(contentType)
     .send(content);
 }

@@ -67,7 +67,14 @@ export function registerSetPasswordRoutes(parent: ApiInstance): void {
 
     app.post(
       "/set-password",
-      { config: { permission: "public" }, schema: { summary: "Submit the set-password page", body: formSchema } },
+      {
+        config: { permission: "public" },
+        schema: {
+          summary: "Submit the set-password page",
+          consumes: ["application/x-www-form-urlencoded"],
+          body: formSchema,
+        },
+      },
       async (request, reply) => sendPage(reply, await submitForm(app.dependencies, request.body)),
     );
   });
