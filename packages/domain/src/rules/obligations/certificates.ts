@@ -3,6 +3,7 @@ import type { Activity, CalendarDate } from "../../schemas";
 import { getIntervalMonths } from "../activities";
 import { addCalendarMonths, countDaysBetween, getCalendarDate } from "../calendar";
 import { getNoticeDays } from "./notice";
+import { calculateFilingDeadline } from "./schedule";
 
 const CERTIFICATE_NOTICE_DAYS = 30;
 
@@ -49,7 +50,7 @@ export function getCertificateStatus(
   if (certificate.expiryDate < today) {
     return "expired";
   }
-  const filingDeadline = addCalendarMonths(certificate.expiryDate, -(renewal.filingLeadMonths ?? 0));
+  const filingDeadline = calculateFilingDeadline(certificate.expiryDate, renewal.filingLeadMonths);
   return countDaysBetween(today, filingDeadline) <= getNoticeDays(renewal, CERTIFICATE_NOTICE_DAYS)
     ? "expiring"
     : "valid";

@@ -28,7 +28,7 @@ export function getAdoptedIntervalMonths(obligation: Obligation, variantIndex: n
 }
 
 /** A deadline that the calendar fixes does not depend on an earlier completion. */
-export function listAdoptionDateTypes(obligation: Obligation): AdoptionDateType[] {
+export function listAdoptionDateTypes(obligation: Obligation): [AdoptionDateType, ...AdoptionDateType[]] {
   if (obligation.fixedDate !== null || obligation.anchorDay !== null) {
     return ["first_due"];
   }
@@ -54,6 +54,10 @@ export function getDefaultFirstDueDate(obligation: Obligation, today: CalendarDa
     : addCalendarDays(today, DEFAULT_FIRST_DUE_DAYS);
 }
 
+export function calculateFilingDeadline(expiryDate: CalendarDate, filingLeadMonths: number | null): CalendarDate {
+  return addCalendarMonths(expiryDate, -(filingLeadMonths ?? 0));
+}
+
 export function calculateFirstDueDate(
   obligation: Obligation,
   { variantIndex, dateType, date }: AdoptionTiming,
@@ -64,7 +68,7 @@ export function calculateFirstDueDate(
     case "last_completion":
       return addCalendarMonths(date, getAdoptedIntervalMonths(obligation, variantIndex));
     case "document_expiry":
-      return addCalendarMonths(date, -(obligation.filingLeadMonths ?? 0));
+      return calculateFilingDeadline(date, obligation.filingLeadMonths);
   }
 }
 
