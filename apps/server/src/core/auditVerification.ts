@@ -1,37 +1,58 @@
-import { and, asc, eq, gt } from "drizzle-orm";
+import { and, asc, eq, gt, lte, sql } from "drizzle-orm";
 
 import { auditEvents, type AuditEventRow } from "../models";
-import { calculateEventHash, CHAIN_START } from "./auditChain";
-import type { Database } from "./database";
+import { calculateEventHash, CHAIN_START, type ChainPosition } from "./auditChain";
+import { cacheStatement, type Database } from "./database";
 import { iterateRows } from "./paging";
 
 export interface ChainVerification {
   isChainValid: boolean;
-  /** Number of events that verified; in an invalid chain, the next one is the first faulty event. */
+  /** Sequence number of the last event that verified; in an invalid chain, the next one is the first faulty event. */
   eventCount: number;
   /** Hash of the last event that verified. */
   headHash: string;
 }
 
-export function iterateAuditEvents(database: Database, orgId: string): AsyncIterable<AuditEventRow> {
+const getPageStatement = cacheStatement((database) =>
+  database
+    .select()
+    .from(auditEvents)
+    .where(
+      and(
+        eq(auditEvents.orgId, sql.placeholder("orgId")),
+        gt(auditEvents.sequence, sql.placeholder("afterSequence")),
+        lte(auditEvents.sequence, sql.placeholder("lastSequence")),
+      ),
+    )
+    .orderBy(asc(auditEvents.sequence))
+    .limit(sql.placeholder("limit"))
+    .prepare(),
+);
+
+/** Yields the organization's events in sequence order; by default, all of them. */
+export function iterateAuditEvents(
+  database: Database,
+  orgId: string,
+  afterSequence: number = 0,
+  lastSequence: number = Number.MAX_SAFE_INTEGER,
+): AsyncIterable<AuditEventRow> {
   return iterateRows<AuditEventRow>((lastEvent, limit) =>
-    database
-      .select()
-      .from(auditEvents)
-      .where(and(eq(auditEvents.orgId, orgId), gt(auditEvents.sequence, lastEvent?.sequence ?? 0)))
-      .orderBy(asc(auditEvents.sequence))
-      .limit(limit)
-      .all(),
+    getPageStatement(database).all({ orgId, afterSequence: lastEvent?.sequence ?? afterSequence, lastSequence, limit }),
   );
 }
 
-/** Recomputes the chain of `events`, which are one organization's events from the first, in sequence order. */
-export async function verifyChain(events: AsyncIterable<AuditEventRow>): Promise<ChainVerification> {
-  let head = CHAIN_START;
+/** Recomputes the chain of `events`, which are one organization's events after `start`, in sequence order. */
+export async function verifyChain(
+  events: AsyncIterable<AuditEventRow>,
+  start: ChainPosition = CHAIN_START,
+  onVerified?: (event: AuditEventRow) => void,
+): Promise<ChainVerification> {
+  let head = start;
   for await (const event of events) {
     if (event.sequence !== head.sequence + 1 || event.hash !== calculateEventHash(head.hash, event)) {
       return { isChainValid: false, eventCount: head.sequence, headHash: head.hash };
     }
+    onVerified?.(event);
     head = event;
   }
   return { isChainValid: true, eventCount: head.sequence, headHash: head.hash };

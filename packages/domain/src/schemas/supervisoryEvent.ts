@@ -35,3 +35,7 @@ export const evidenceExportSchema = z
   .object({ from: calendarDateSchema, to: calendarDateSchema, language: languageSchema.optional() })
   .refine(({ from, to }) => from <= to, { error: "to must not precede from", path: ["to"] });
 export type EvidenceExportQuery = z.infer<typeof evidenceExportSchema>;
+
+export function getEvidenceFileName({ from, to }: EvidenceExportQuery): string {
+  return `ottempera-231_${from}_${to}.zip`;
+}

@@ -25,7 +25,7 @@ export function findVersionInForce(versions: ModelVersion[], date: CalendarDate)
   return sortModelVersions(versions).find((version) => version.resolutionDate <= date) ?? null;
 }
 
-export function hasModelDocument(attachments: Attachment[]): boolean {
+export function hasModelDocument(attachments: Pick<Attachment, "mime">[]): boolean {
   return attachments.some((attachment) => attachment.mime === "application/pdf");
 }
 

@@ -1,0 +1,108 @@
+// Art. 6(2)(d): the supervisory body's feed. It is derived from the audit trail alone, so no later change can alter it.
+import {
+  listSupervisoryKinds,
+  type AuditDiff,
+  type AuditEvent,
+  type ListSupervisoryEventsQuery,
+  type Page,
+  type ProcessClassification,
+  type SupervisoryEvent,
+} from "@ottempera/domain";
+import { and, desc, eq, gt, lte, sql } from "drizzle-orm";
+import { z } from "zod";
+
+import { getChainHead } from "../../core/auditChain";
+import type { OrganizationContext } from "../../core/context";
+import { cacheStatement } from "../../core/database";
+import { buildPage, decodeCursor, iterateRows } from "../../core/paging";
+import { activities, auditEvents } from "../../models";
+import { isSupervisoryCandidate } from "../../models/supervisoryCandidates";
+import type { SequenceRange } from "../sync/cacheQueries";
+
+const getCandidatesStatement = cacheStatement((database) =>
+  database
+    .select()
+    .from(auditEvents)
+    .where(
+      and(
+        eq(auditEvents.orgId, sql.placeholder("orgId")),
+        gt(auditEvents.sequence, sql.placeholder("afterSequence")),
+        lte(auditEvents.sequence, sql.placeholder("lastSequence")),
+        isSupervisoryCandidate,
+      ),
+    )
+    .orderBy(desc(auditEvents.sequence))
+    .limit(sql.placeholder("limit"))
+    .prepare(),
+);
+
+// `entityId` is a process, or an activity, whose process never changes.
+const getProcessHistoryStatement = cacheStatement((database) => {
+  const entityId = sql.placeholder("entityId");
+  const processId = sql`coalesce((select ${activities.processId} from ${activities} where ${activities.id} = ${entityId}), ${entityId})`;
+  return database
+    .select({ diff: auditEvents.diff })
+    .from(auditEvents)
+    .where(and(eq(auditEvents.entityId, processId), lte(auditEvents.sequence, sql.placeholder("sequence"))))
+    .orderBy(desc(auditEvents.sequence))
+    .prepare();
+});
+
+function getProcessAtEvent(
+  { database }: OrganizationContext,
+  { entityId, sequence }: AuditEvent,
+): ProcessClassification {
+  const diffs = getProcessHistoryStatement(database)
+    .all({ entityId, sequence })
+    .map(({ diff }) => JSON.parse(diff) as AuditDiff);
+  const entries = ["type", "riskLevel", "offenseKeys"].map((fieldName) => [
+    fieldName,
+    diffs.find((diff) => fieldName in diff)?.[fieldName]?.to,
+  ]);
+  return Object.fromEntries(entries) as ProcessClassification;
+}
+
+/** Returns the candidate events of `range`, newest first. A candidate that is routine has no `kinds`. */
+export function readCandidateEvents(
+  context: OrganizationContext,
+  range: SequenceRange,
+  limit: number,
+): SupervisoryEvent[] {
+  const rows = getCandidatesStatement(context.database).all({ ...range, orgId: context.organization.id, limit });
+  return rows.map((row) => {
+    const event = { ...row, diff: JSON.parse(row.diff) as AuditDiff };
+    return { ...event, kinds: listSupervisoryKinds(event, () => getProcessAtEvent(context, event)) };
+  });
+}
+
+/** Yields the reported events of `range`, newest first. */
+export async function* iterateSupervisoryEvents(
+  context: OrganizationContext,
+  range: SequenceRange,
+): AsyncGenerator<SupervisoryEvent> {
+  const candidates = iterateRows<SupervisoryEvent>((lastEvent, limit) =>
+    readCandidateEvents(context, lastEvent ? { ...range, lastSequence: lastEvent.sequence - 1 } : range, limit),
+  );
+  for await (const event of candidates) {
+    if (event.kinds.length > 0) {
+      yield event;
+    }
+  }
+}
+
+export async function listSupervisoryEvents(
+  context: OrganizationContext,
+  { kind, cursor, limit }: ListSupervisoryEventsQuery,
+): Promise<Page<SupervisoryEvent>> {
+  const lastSequence = cursor ? decodeCursor(cursor, z.int()) - 1 : getChainHead(context).sequence;
+  const events: SupervisoryEvent[] = [];
+  for await (const event of iterateSupervisoryEvents(context, { afterSequence: 0, lastSequence })) {
+    if (kind === undefined || event.kinds.includes(kind)) {
+      events.push(event);
+    }
+    if (events.length > limit) {
+      break;
+    }
+  }
+  return buildPage(events, limit, (event) => event.sequence);
+}
