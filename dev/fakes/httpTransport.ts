@@ -11,7 +11,7 @@ export type NetworkFault =
   /** The server handles the request, and its response arrives once `release` resolves. */
   | { type: "slow"; release: Promise<unknown> }
   /** A proxy answers with `status`, and the server never sees the request. */
-  | { type: "status"; status: number };
+  | { type: "status"; status: number; body?: string };
 
 /** `requestLine` is the method and path, such as `POST /surveys`. */
 export type FaultSelector = (requestLine: string) => NetworkFault | null;
@@ -22,6 +22,8 @@ export interface FakeHttpTransport {
   requestLines: string[];
   setFaultSelector(selectFault: FaultSelector | null): void;
   setServer(app: ApiInstance): void;
+  /** Removes the header from every later request, as a misconfigured proxy would. */
+  stripHeader(name: string): void;
 }
 
 async function injectRequest(app: ApiInstance, url: URL, config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
@@ -61,6 +63,7 @@ function waitForRelease(release: Promise<unknown>, { signal }: InternalAxiosRequ
 
 export function createFakeHttpTransport(initialApp: ApiInstance): FakeHttpTransport {
   const requestLines: string[] = [];
+  const strippedHeaders: string[] = [];
   let app = initialApp;
   let selectFault: FaultSelector | null = null;
 
@@ -68,9 +71,10 @@ export function createFakeHttpTransport(initialApp: ApiInstance): FakeHttpTransp
     const url = new URL(axios.getUri(config));
     const requestLine = `${config.method?.toUpperCase()} ${url.pathname}`;
     requestLines.push(requestLine);
+    config.headers.delete(strippedHeaders);
     const fault = selectFault?.(requestLine);
     if (fault?.type === "status") {
-      return { status: fault.status, statusText: "", headers: {}, data: "", config };
+      return { status: fault.status, statusText: "", headers: {}, data: fault.body ?? "", config };
     }
     const response = fault?.type === "unreachable" ? null : await injectRequest(app, url, config);
     if (response === null || fault?.type === "lost_response") {
@@ -90,6 +94,9 @@ export function createFakeHttpTransport(initialApp: ApiInstance): FakeHttpTransp
     },
     setServer(nextApp) {
       app = nextApp;
+    },
+    stripHeader(name) {
+      strippedHeaders.push(name);
     },
   };
 }

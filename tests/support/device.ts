@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { createContext, runCommand } from "../../apps/mobile/src/services/context";
 import { createAppRuntime } from "../../apps/mobile/src/services/runtime";
 import { closeAccount } from "../../apps/mobile/src/services/session/accounts";
+import { signOut } from "../../apps/mobile/src/services/session/ending";
 import { restoreSession, signIn } from "../../apps/mobile/src/services/session/starting";
 import { findSelectedAccount } from "../../apps/mobile/src/stores/sessionStore";
 import { synchronizeAccount } from "../../apps/mobile/src/sync/synchronize";
@@ -46,6 +47,14 @@ export async function createDevice(company, member) {
     async signIn({ email }) {
       await signIn(device.runtime, { serverUrl: company.server.config.PUBLIC_URL, email, password: TEST_PASSWORD });
       await device.synchronize();
+    },
+
+    signOut: () => signOut(device.runtime),
+
+    /** Resolves with the session state once a session change that a request started has finished. */
+    async getSessionState() {
+      await device.runtime.sessionMutex.waitForUnlock();
+      return device.runtime.sessionStore.getState();
     },
 
     /** Keeps only what is stored: the databases, the keychain and the files. */

@@ -1,4 +1,5 @@
 import { ApiError, errorResponseSchema, STATUS_BY_ERROR_CODE, type ErrorCode } from "@ottempera/domain";
+import { z } from "zod";
 
 /** The server gave no usable response. The request may or may not have been stored. */
 export class NetworkError extends Error {
@@ -16,13 +17,17 @@ const CODE_BY_STATUS: Record<number, ErrorCode> = {
   429: "rate_limited",
 };
 
+const unknownErrorSchema = errorResponseSchema.extend({ code: z.string() });
+
 /** A proxy, or a newer server with an unknown code, sends no catalog error; then the status decides. */
 export function convertErrorResponse(status: number, body: unknown): ApiError | NetworkError {
   const { data } = errorResponseSchema.safeParse(body);
   if (data) {
     return new ApiError(data.code, data.message, data.details, data.serverRecord);
   }
-  const code = CODE_BY_STATUS[status];
+  // A proxy's 404 means that the server is down, but the server's own is a refusal, which a retry cannot change.
+  const isServerRefusal = status >= 400 && status < 500 && unknownErrorSchema.safeParse(body).success;
+  const code = CODE_BY_STATUS[status] ?? (isServerRefusal ? "invalid_request" : undefined);
   const message = `response has status=${status} and no catalog error`;
   return code ? new ApiError(code, message) : new NetworkError(message);
 }

@@ -4,7 +4,7 @@ import type { Adapters } from "../adapters";
 import { convertErrorResponse, NetworkError } from "./errors";
 import type { DownloadRequest } from "../adapters/downloads";
 
-/** For an upload or a download, the time without progress. */
+/** The time without progress, so a large body on a slow link can take longer. */
 const REQUEST_TIMEOUT_MS = 20_000;
 
 export interface ApiRequest {
@@ -41,13 +41,16 @@ export function createHttpClient({ http, downloads }: Adapters, serverUrl: strin
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
     let timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+    let isSettled = false;
     function restartTimer(): void {
       clearTimeout(timer);
-      timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+      // axios throttles progress events, so the last one can arrive after the response.
+      if (!isSettled) {
+        timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+      }
     }
     signal?.addEventListener("abort", abortRequest);
 
-    const onUploadProgress = body instanceof FormData ? restartTimer : undefined;
     const { status, data } = await client
       .request<Response>({
         method,
@@ -55,11 +58,13 @@ export function createHttpClient({ http, downloads }: Adapters, serverUrl: strin
         params: query,
         data: body,
         headers,
-        onUploadProgress,
+        onUploadProgress: restartTimer,
+        onDownloadProgress: restartTimer,
         signal: controller.signal,
       })
       .catch((error: Error) => Promise.reject(new NetworkError(`${method} ${path} failed: ${error.message}`)))
       .finally(() => {
+        isSettled = true;
         clearTimeout(timer);
         signal?.removeEventListener("abort", abortRequest);
       });

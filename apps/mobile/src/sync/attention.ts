@@ -1,46 +1,40 @@
-// What the user can do with a rejected item. To correct one, they edit its record: see `amendRejectedItem`.
-import { eq, inArray } from "drizzle-orm";
+// What the user can do with a rejected item. To correct one, they edit its record: see `correctRejectedItem`.
+import type { BaseRecord } from "@ottempera/domain";
 
-import { collectLinkedItems, dependsOnItem } from "./dependencies";
+import { collectItemsToDiscard, collectLinkedItems, collectRecordEdits } from "./dependencies";
 import type { OutboxContext } from "./enqueue";
-import { rebaseLocalChanges } from "./localChanges";
-import { listOutboxItems, UNSENT_STATUSES } from "./outboxQueries";
-import type { Database } from "../database/connection";
-import { outbox, type OutboxItem } from "../database/schema";
-
-/** Returns the rejected item at `position` and the items that make no sense without it. */
-export async function listItemsToDiscard(database: Database, position: number): Promise<OutboxItem[]> {
-  const items = await listOutboxItems(database, UNSENT_STATUSES);
-  const rejectedItem = items.find((item) => item.position === position && item.status === "rejected");
-  const isInseparable = (item: OutboxItem, earlierItem: OutboxItem): boolean =>
-    item.recordId === earlierItem.recordId || (item.action === "create" && dependsOnItem(item, earlierItem));
-  return rejectedItem ? collectLinkedItems(items, rejectedItem, isInseparable) : [];
-}
+import { deleteItems, requeueItems } from "./outboxWrites";
+import { rebaseEdits } from "./merge";
+import { listUnsentItems } from "./outboxQueries";
 
 export async function discardItem({ database }: OutboxContext, position: number): Promise<void> {
-  const positions = (await listItemsToDiscard(database, position)).map((item) => item.position);
-  await rebaseLocalChanges(database, () => database.delete(outbox).where(inArray(outbox.position, positions)));
+  await deleteItems(database, collectItemsToDiscard(await listUnsentItems(database), position));
 }
 
-/** Queues the rejected item again under a new id. After a conflict, it and the edits behind it take the server's version. */
-export async function reapplyItem({ database, adapters }: OutboxContext, position: number): Promise<void> {
-  const items = await listOutboxItems(database, UNSENT_STATUSES);
-  const rejectedItem = items.find((item) => item.position === position && item.status === "rejected");
-  if (!rejectedItem) {
-    return;
-  }
-  const version = rejectedItem.rejection?.serverRecord?.version ?? rejectedItem.version;
-  const edits = collectLinkedItems(
-    items,
-    rejectedItem,
-    (item) => item.recordId === rejectedItem.recordId && item.version === rejectedItem.version,
+/** Queues the rejected item unchanged. It keeps its id: a proxy may have refused the retry of a stored write. */
+export async function retryItem({ database }: OutboxContext, position: number): Promise<void> {
+  const edits = collectRecordEdits(await listUnsentItems(database), position);
+  await requeueItems(database, edits.slice(0, 1));
+}
+
+/** Queues the conflicted item and the later edits of its record over `serverRecord`, the copy that the user saw. */
+export async function reapplyItem(
+  { database, adapters }: OutboxContext,
+  position: number,
+  serverRecord: BaseRecord,
+): Promise<void> {
+  const { rebasedEdits } = rebaseEdits(collectRecordEdits(await listUnsentItems(database), position), serverRecord);
+  await requeueItems(
+    database,
+    rebasedEdits.map((edit) => ({ ...edit, id: adapters.system.generateId() })),
   );
-  await rebaseLocalChanges(database, async () => {
-    for (const item of edits) {
-      await database
-        .update(outbox)
-        .set({ id: adapters.system.generateId(), version, status: "pending", rejection: null, attempts: 0 })
-        .where(eq(outbox.position, item.position));
-    }
-  });
+}
+
+/** Queues the items that a server restore lost, and those that the server then rejected for lack of them. */
+export async function resendLostItems({ database }: OutboxContext): Promise<void> {
+  const items = await listUnsentItems(database);
+  await requeueItems(
+    database,
+    collectLinkedItems(items, (item) => item.rejection?.code === "lost_in_restore"),
+  );
 }

@@ -6,11 +6,11 @@ import {
   type Organization,
   type RecordByCollection,
 } from "@ottempera/domain";
-import { and, eq, inArray, isNotNull } from "drizzle-orm";
+import { and, eq, isNotNull } from "drizzle-orm";
 
 import type { Adapters } from "../adapters";
-import { applyLocalChanges, rebaseLocalChanges } from "./localChanges";
-import { UNSENT_STATUSES } from "./outboxQueries";
+import { correctRejectedItem } from "./corrections";
+import { applyLocalChanges } from "./localChanges";
 import type { Database } from "../database/connection";
 import { outbox, type LocalChange, type OutboxItem } from "../database/schema";
 
@@ -76,42 +76,6 @@ async function resolveVersion(database: Database, recordId: string, version: num
   );
 }
 
-/**
- * Merges an edit into the record's rejected create or update, and into the updates behind it, so that the edit corrects
- * the request instead of waiting behind it. Returns false when there is no such item. A conflict is not corrected this
- * way, because the user must see the server's copy first.
- */
-async function amendRejectedItem(
-  { database, adapters }: OutboxContext,
-  body: object,
-  change: LocalChange,
-): Promise<boolean> {
-  const isUnsentEdit = and(
-    eq(outbox.recordId, change.baseRecord.id),
-    inArray(outbox.status, UNSENT_STATUSES),
-    inArray(outbox.action, ["create", "update"]),
-  );
-  const items = await database.select().from(outbox).where(isUnsentEdit).orderBy(outbox.position);
-  const rejectionCode = items[0]?.rejection?.code;
-  if (rejectionCode === undefined || rejectionCode === "version_conflict" || rejectionCode === "lost_in_restore") {
-    return false;
-  }
-  await rebaseLocalChanges(database, async () => {
-    for (const item of items) {
-      const amendment = {
-        id: adapters.system.generateId(),
-        body: { ...item.body, ...body },
-        localChanges: [...item.localChanges, change],
-      };
-      await database
-        .update(outbox)
-        .set({ ...amendment, status: "pending", rejection: null, attempts: 0 })
-        .where(eq(outbox.position, item.position));
-    }
-  });
-  return true;
-}
-
 interface UpdateOptions<Name extends CollectionName> extends Pick<QueuedRequest, "label" | "path"> {
   /** `update` sends PATCH, `archive` sends DELETE, and any other action sends POST. */
   action: OutboxItem["action"];
@@ -130,18 +94,17 @@ export async function enqueueUpdate<Name extends CollectionName>(
 ): Promise<void> {
   const archiveFields = action === "archive" ? { archivedAt: context.now.toISOString() } : {};
   const change = { collection, baseRecord: record, changedFields: { ...changedFields, ...archiveFields } };
-  if (action === "update" && (Object.keys(body).length === 0 || (await amendRejectedItem(context, body, change)))) {
+  const edit = { action, recordId: record.id, body, localChanges: [change, ...sideEffects] };
+  const isEmptyUpdate = action === "update" && Object.keys(body).length === 0;
+  if (isEmptyUpdate || (await correctRejectedItem(context, edit))) {
     return;
   }
   const methodByAction: Partial<Record<typeof action, OutboxItem["method"]>> = { update: "PATCH", archive: "DELETE" };
   await enqueueRequest(context, {
     ...request,
-    action,
+    ...edit,
     method: methodByAction[action] ?? "POST",
     collection,
-    recordId: record.id,
-    body,
     version: await resolveVersion(context.database, record.id, record.version),
-    localChanges: [change, ...sideEffects],
   });
 }

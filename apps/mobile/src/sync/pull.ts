@@ -21,8 +21,9 @@ async function applyPage(database: Database, page: SyncResponse, previousState: 
   const generation = page.resetReason ? previousState.generation + 1 : previousState.generation;
   const isResetting = previousState.isResetting || page.resetReason !== null;
   for (const collection of COLLECTION_NAMES) {
-    await putRecords(database, collection, page.records[collection], generation);
-    await deleteRecords(database, collection, page.removedIds[collection]);
+    // An older server lacks the collections that were added after its release.
+    await putRecords(database, collection, page.records[collection] ?? [], generation);
+    await deleteRecords(database, collection, page.removedIds[collection] ?? []);
   }
   if (!page.hasMore && isResetting) {
     await deleteEarlierGenerations(database, generation);
@@ -33,6 +34,7 @@ async function applyPage(database: Database, page: SyncResponse, previousState: 
   }
   await pullStateSetting.write(database, {
     cursor: page.cursor,
+    collectionNames: COLLECTION_NAMES,
     generation,
     isResetting: isResetting && page.hasMore,
     isRestoreUnchecked: previousState.isRestoreUnchecked || page.resetReason === "database_restored",
@@ -40,9 +42,18 @@ async function applyPage(database: Database, page: SyncResponse, previousState: 
   });
 }
 
+/** After an app update that adds a collection, the feed starts again: the cursor is past that collection's records. */
+async function readPullState(database: Database): Promise<PullState> {
+  const state = await pullStateSetting.read(database);
+  const isCursorValid = state.cursor === null || COLLECTION_NAMES.every((name) => state.collectionNames.includes(name));
+  return isCursorValid
+    ? state
+    : { ...state, cursor: null, generation: state.generation + 1, isResetting: true, isRestoreUnchecked: true };
+}
+
 /** Returns true when the feed has more pages. */
 async function pullPage(account: Account): Promise<boolean> {
-  const state = await pullStateSetting.read(account.database);
+  const state = await readPullState(account.database);
   const page = await account.api.sendRequest<SyncResponse>({
     method: "GET",
     path: "/sync",

@@ -2,6 +2,7 @@ import { and, eq, gt } from "drizzle-orm";
 
 import { commitAccountChange, type Account } from "./account";
 import { dependsOnItem } from "./dependencies";
+import { rebaseLocalChanges } from "./localChanges";
 import { findNextUnsentItem } from "./outboxQueries";
 import { isRejection } from "../api/errors";
 import type { ApiRequest } from "../api/http";
@@ -19,7 +20,7 @@ function buildRequest({ adapters }: Account, { id, method, path, body, file, ver
 async function markRejected(account: Account, item: OutboxItem, rejection: Rejection): Promise<void> {
   const changes = { status: "rejected", rejection } as const;
   await commitAccountChange(account, (database) =>
-    database.update(outbox).set(changes).where(eq(outbox.position, item.position)),
+    rebaseLocalChanges(database, () => database.update(outbox).set(changes).where(eq(outbox.position, item.position))),
   );
   account.store.setState({ lastRejectedItem: { ...item, ...changes } });
 }

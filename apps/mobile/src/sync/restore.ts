@@ -1,4 +1,5 @@
 import { MAX_IDEMPOTENCY_KEYS_PER_LOOKUP, type IdempotencyKeyList } from "@ottempera/domain";
+import { eq } from "drizzle-orm";
 
 import { commitAccountChange, type Account } from "./account";
 import { rebaseLocalChanges } from "./localChanges";
@@ -16,6 +17,16 @@ async function fetchMissingItemIds({ api, database }: Account): Promise<string[]
     missingIds.push(...response.idempotencyKeys);
   }
   return missingIds;
+}
+
+/**
+ * An item that is still `sent` when a sync starts is newer than the cursor, because the pull after it failed. A restore
+ * can lose it and leave the cursor valid, so the server would report no reset.
+ */
+export async function requireCheckOfSentItems({ database }: Account): Promise<void> {
+  if ((await database.$count(outbox, eq(outbox.status, "sent"))) > 0) {
+    await pullStateSetting.write(database, { ...(await pullStateSetting.read(database)), isRestoreUnchecked: true });
+  }
 }
 
 /** After the server was restored from a backup, marks the confirmed items that it lost as needing attention. */

@@ -1,12 +1,13 @@
 import { refreshAccountState, type Account } from "./account";
 import { pullChanges } from "./pull";
 import { pushOutbox } from "./push";
-import { flagWritesLostInRestore } from "./restore";
+import { flagWritesLostInRestore, requireCheckOfSentItems } from "./restore";
 import { NetworkError } from "../api/errors";
 
 const queuedSyncByAccount = new WeakMap<Account, Promise<void>>();
 
 async function pushThenPull(account: Account): Promise<void> {
+  await requireCheckOfSentItems(account);
   try {
     await pushOutbox(account);
   } catch (error) {

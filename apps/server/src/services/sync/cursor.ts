@@ -9,8 +9,11 @@ import { getScopeVersion } from "../../core/scopeVersion";
 const syncCursorSchema = z.object({
   /** The device has every change up to this audit event. */
   sequence: z.int().nonnegative(),
-  /** Hash of that event. It differs when the database was restored from a backup that lacks the event. */
-  hash: z.string(),
+  /**
+   * Head of the chain when the page was read; a page that stops short of the head reflects it all the same. The hash
+   * at that sequence number differs when the database was restored from a backup that lacks the event.
+   */
+  head: z.object({ sequence: z.int().nonnegative(), hash: z.string() }),
   scopeVersion: z.string(),
   /** Head of the chain when the feed started. Earlier events cannot remove anything that the device received. */
   snapshotSequence: z.int().nonnegative(),
@@ -30,7 +33,8 @@ export function resolveCursor(
 ): StartingPoint {
   const scopeVersion = getScopeVersion(context);
   const initialCursor = {
-    ...CHAIN_START,
+    sequence: CHAIN_START.sequence,
+    head,
     scopeVersion,
     snapshotSequence: head.sequence,
     retentionDate: context.retentionDate,
@@ -39,8 +43,8 @@ export function resolveCursor(
     return { cursor: initialCursor, resetReason: null };
   }
   const cursor = decodeCursor(encodedCursor, syncCursorSchema);
-  const storedHash = cursor.sequence === head.sequence ? head.hash : findEventHash(context, cursor.sequence);
-  if (cursor.hash !== storedHash) {
+  const storedHash = cursor.head.sequence === head.sequence ? head.hash : findEventHash(context, cursor.head.sequence);
+  if (cursor.head.hash !== storedHash) {
     return { cursor: initialCursor, resetReason: "database_restored" };
   }
   if (cursor.scopeVersion !== scopeVersion) {

@@ -1,5 +1,6 @@
 import {
   COLLECTION_NAMES,
+  redactNonConformity,
   type BaseRecord,
   type CollectionName,
   type Member,
@@ -21,7 +22,7 @@ import {
   type Candidates,
 } from "./candidates";
 import { resolveCursor } from "./cursor";
-import { findEventHash, getChainHead } from "../../core/auditChain";
+import { getChainHead } from "../../core/auditChain";
 import type { ReadContext } from "../../core/context";
 import { encodeCursor } from "../../core/paging";
 import { hasRestrictedScope } from "../../core/scope";
@@ -116,18 +117,17 @@ export function getSyncPage(readContext: ReadContext, encodedCursor: string | un
   }
 
   const records = changes.records as SyncResponse["records"];
+  records.nonConformities = records.nonConformities.map((record) => redactNonConformity(context.member, record));
   if (hasRestrictedScope(context.member)) {
     records.members = records.members.map((member) =>
       member.id === context.member.id ? member : redactMember(member),
     );
   }
-  const hasMore = lastSequence < head.sequence;
-  const hash = hasMore ? findEventHash(context, lastSequence) : head.hash;
   return {
     records,
     removedIds: changes.removedIds,
-    cursor: encodeCursor({ ...cursor, sequence: lastSequence, hash, retentionDate: context.retentionDate }),
-    hasMore,
+    cursor: encodeCursor({ ...cursor, sequence: lastSequence, head, retentionDate: context.retentionDate }),
+    hasMore: lastSequence < head.sequence,
     resetReason,
     progress: lastSequence / head.sequence,
   };
