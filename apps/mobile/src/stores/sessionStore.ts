@@ -21,6 +21,8 @@ export interface SessionState {
   accounts: Account[];
   selectedMemberId: string | null;
   notice: SessionNotice | null;
+  /** Set from the tap until the navigator of that membership has opened the work. */
+  tappedReminder: { memberId: string; activityId?: string } | null;
 }
 
 export function createSessionStore(serverUrl: string): StoreApi<SessionState> {
@@ -30,6 +32,7 @@ export function createSessionStore(serverUrl: string): StoreApi<SessionState> {
     accounts: [],
     selectedMemberId: null,
     notice: null,
+    tappedReminder: null,
   }));
 }
 

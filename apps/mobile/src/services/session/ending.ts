@@ -1,7 +1,8 @@
 // The three ways to lose access: sign-out, an expired session and deactivation. None of them deletes an unsent change.
 import type { Session, SessionNotice } from "../../stores/sessionStore";
 import { clearCache } from "../../sync/cleanup";
-import { listOutboxItems, UNSENT_STATUSES } from "../../sync/outboxQueries";
+import { listUnsentItems } from "../../sync/outboxQueries";
+import { cancelMemberReminders } from "../reminders/schedule";
 import type { AppRuntime } from "../runtime";
 import { closeAccount } from "./accounts";
 import { deleteTokens, updateSessionState } from "./storage";
@@ -52,7 +53,7 @@ export async function removeAccount(runtime: AppRuntime, session: Session, membe
     return;
   }
   await closeAccount(account);
-  const unsentLabels = (await listOutboxItems(account.database, UNSENT_STATUSES)).map((item) => item.label);
+  const unsentLabels = (await listUnsentItems(account.database)).map((item) => item.label);
   const notice = {
     type: "deactivated",
     organizationName: account.membership.organizationName,
@@ -63,5 +64,6 @@ export async function removeAccount(runtime: AppRuntime, session: Session, membe
     ? updateSessionState(runtime, { accounts: otherAccounts, notice })
     : endSession(runtime, session, notice));
   await clearCache(account);
+  await cancelMemberReminders(runtime, memberId);
   runtime.adapters.downloads.clearCache();
 }
