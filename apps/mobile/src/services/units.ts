@@ -1,6 +1,8 @@
 import {
   assertValidUnitParent,
   getChangedFields,
+  getRootUnit,
+  listSubtreeUnitIds,
   listUnitDeletionBlockers,
   type CreateUnitRequest,
   type OrgUnit,
@@ -36,10 +38,13 @@ export async function listUnitTree(context: QueryContext, search?: string): Prom
   const allUnits = await listRecords(context, "units");
   const matchingIds = new Set((await listRecords(context, "units", matchSearch(units, search))).map(({ id }) => id));
   const countContents = await createContentCounter(context);
+  const rootId = getRootUnit(allUnits).id;
+  const connectedIds = new Set(listSubtreeUnitIds(allUnits, rootId));
 
+  // A change that the server refused can leave a unit in a cycle or below a deleted one; it is listed below the root.
   function listNodes(parentId: string | null, depth: number): UnitNode[] {
     return allUnits
-      .filter((unit) => unit.parentId === parentId)
+      .filter((unit) => (connectedIds.has(unit.id) ? unit.parentId : rootId) === parentId)
       .flatMap((unit) => [{ unit, depth, ...countContents(unit.id) }, ...listNodes(unit.id, depth + 1)]);
   }
 

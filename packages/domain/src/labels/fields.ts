@@ -193,6 +193,7 @@ const RECORD_FIELDS: Record<string, FieldDefinition> = {
 const AUDIT_DETAILS: Record<string, FieldDefinition> = {
   action: { en: "Action", it: "Azione", formatValue: formatAuditAction },
   actorId: { en: "Person", it: "Persona", formatValue: formatMemberId },
+  createdCount: { en: "Records added", it: "Elementi aggiunti", formatValue: formatNumber },
   endSeries: { en: "Series ended", it: "Serie terminata", formatValue: formatBoolean },
   entityType: { en: "Record type", it: "Tipo di elemento", formatValue: createEnumFormatter("entityType") },
   evidenceFrom: { en: "Evidence from", it: "Evidenze dal", formatValue: formatDate },
@@ -206,6 +207,7 @@ const AUDIT_DETAILS: Record<string, FieldDefinition> = {
   isSingleRecord: { en: "History of one record", it: "Cronologia di un solo elemento", formatValue: formatBoolean },
   moveSeries: { en: "Later occurrences moved", it: "Scadenze successive spostate", formatValue: formatBoolean },
   to: { en: "To", it: "Al", formatValue: formatDate },
+  updatedCount: { en: "Records changed", it: "Elementi modificati", formatValue: formatNumber },
 };
 
 export function isInternalField(entityType: EntityType, fieldName: string): boolean {

@@ -1,15 +1,22 @@
+// Both functions end on a cycle, which a device's cache has when a queued move meets another admin's opposite move.
 import type { OrgUnit } from "../schemas";
 
 type UnitLink = Pick<OrgUnit, "id" | "parentId">;
 
 /** Returns `unitId` and its ancestors, nearest first. */
 export function listAncestorUnitIds(units: UnitLink[], unitId: string): string[] {
-  const parentId = units.find((unit) => unit.id === unitId)?.parentId;
-  return parentId ? [unitId, ...listAncestorUnitIds(units, parentId)] : [unitId];
+  const ancestorIds: string[] = [];
+  let nextId: string | null | undefined = unitId;
+  while (nextId && !ancestorIds.includes(nextId)) {
+    ancestorIds.push(nextId);
+    nextId = units.find((unit) => unit.id === nextId)?.parentId;
+  }
+  return ancestorIds;
 }
 
 /** Returns `unitId` and its descendants, depth first. */
 export function listSubtreeUnitIds(units: UnitLink[], unitId: string): string[] {
-  const children = units.filter((unit) => unit.parentId === unitId);
-  return [unitId, ...children.flatMap((child) => listSubtreeUnitIds(units, child.id))];
+  const otherUnits = units.filter((unit) => unit.id !== unitId);
+  const children = otherUnits.filter((unit) => unit.parentId === unitId);
+  return [unitId, ...children.flatMap((child) => listSubtreeUnitIds(otherUnits, child.id))];
 }

@@ -5,7 +5,7 @@ import { z } from "zod";
 
 import { SelectField } from "../../components/fields";
 import { EmptyState, Page, QueryView, RecordCard } from "../../components/layout";
-import { Button, Text } from "../../components/ui";
+import { Button, Notice, Text } from "../../components/ui";
 import { showToast } from "../../hooks/toast";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useServerCommand } from "../../hooks/useCommand";

@@ -19,6 +19,7 @@ import { iterateFilteredEvents } from "./listing";
 import { appendAuditEvent } from "../../core/auditChain";
 import type { ReadContext, WriteContext } from "../../core/context";
 import { createCsvStream, type CsvRow } from "../../core/csv";
+import { getRecord } from "../../core/recordQueries";
 import { buildAuditDiff } from "../../core/recordWrites";
 
 /** Excel's limit is 32,767 characters; it reads the rest of a longer cell as further rows. */
@@ -59,11 +60,12 @@ export function createAuditCsvStream(context: ReadContext, filter: AuditFilter, 
 
 /** Records who exported the audit log, and with which filter. */
 export function recordAuditExport(context: WriteContext, filter: AuditFilter, fileName: string): void {
+  const actorId = filter.actorId && getRecord(context, "members", filter.actorId).id;
   appendAuditEvent(context, {
     entityType: "organization",
     entityId: context.organization.id,
     entityLabel: fileName,
     action: "export",
-    diff: buildAuditDiff({}, { ...filter, isSingleRecord: filter.entityId && true }),
+    diff: buildAuditDiff({}, { ...filter, actorId, isSingleRecord: filter.entityId && true }),
   });
 }
