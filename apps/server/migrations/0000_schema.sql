@@ -42,6 +42,7 @@ CREATE TABLE `activities` (
 CREATE INDEX `activities_sequence` ON `activities` (`org_id`,`sequence`);--> statement-breakpoint
 CREATE INDEX `activities_due_date` ON `activities` (`org_id`,`due_date`,`id`);--> statement-breakpoint
 CREATE INDEX `activities_status` ON `activities` (`org_id`,`status`,`due_date`,`id`);--> statement-breakpoint
+CREATE INDEX `activities_site` ON `activities` (`site_id`,`completed_at`);--> statement-breakpoint
 CREATE INDEX `activities_process` ON `activities` (`process_id`,`assignee_id`);--> statement-breakpoint
 CREATE TABLE `approval_requests` (
 	`id` text PRIMARY KEY NOT NULL,
