@@ -15,7 +15,7 @@ const LAYERS_BY_ROOT = {
     "theme",
   ],
   "apps/server/src": ["commands", "api", "tasks", "services", "core", "adapters", "models"],
-  "packages/domain/src": ["modules", "rules", "schemas"],
+  "packages/domain/src": ["labels", "modules", "rules", "schemas"],
 };
 
 const TEST_FILE_PATTERN = "\\.test\\.tsx?$";
@@ -25,13 +25,11 @@ function forbidImports(name, fromPattern, to) {
 }
 
 const layerRules = Object.entries(LAYERS_BY_ROOT).flatMap(([root, layers]) =>
-  layers
-    .slice(1)
-    .map((layer, index) =>
-      forbidImports(`${layer}-imports-upward`, `^${root}/${layer}/`, {
-        path: `^${root}/(${layers.slice(0, index + 1).join("|")})/`,
-      }),
-    ),
+  layers.slice(1).map((layer, index) =>
+    forbidImports(`${layer}-imports-upward`, `^${root}/${layer}/`, {
+      path: `^${root}/(${layers.slice(0, index + 1).join("|")})/`,
+    }),
+  ),
 );
 
 module.exports = {

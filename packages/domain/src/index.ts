@@ -1,3 +1,4 @@
+export * from "./labels";
 export * from "./modules";
 export * from "./rules";
 export * from "./schemas";

@@ -1,5 +1,5 @@
 // The choices of the fields and filters that select a record.
-import { hasPermission, listAncestorUnitIds, type Permission } from "@ottempera/domain";
+import { getRecordName, hasPermission, listAncestorUnitIds, type Permission } from "@ottempera/domain";
 import { and } from "drizzle-orm";
 
 import type { QueryContext } from "./context";
@@ -80,13 +80,5 @@ export async function listSelectedLabels(
   collection: RecordSource["collection"],
   ids: string[],
 ): Promise<string[]> {
-  return (await listRecordsByIds(context, collection, ids)).map((record) => {
-    if ("displayName" in record) {
-      return record.displayName;
-    }
-    if ("code" in record) {
-      return record.code;
-    }
-    return "title" in record ? record.title : record.name;
-  });
+  return (await listRecordsByIds(context, collection, ids)).map(getRecordName);
 }

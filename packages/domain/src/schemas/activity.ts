@@ -83,7 +83,7 @@ export const activitySchema = baseRecordSchema.extend({
   receivedAt: timestampSchema.nullable(),
   /** Fixed at completion, so a later change of the organization's time zone does not alter the record. */
   isLate: z.boolean(),
-  /** Expiry of the document obtained by completing this occurrence. */
+  /** Expiry of the document obtained by completing this occurrence; until then, of the one held at adoption. */
   expiryDate: calendarDateSchema.nullable(),
   cancellationReason: z.string().nullable(),
 });

@@ -9,7 +9,8 @@ function hasSupportedYear(isoDate: string): boolean {
 
 const yearRangeError = { error: "year must be from 1900 to 2199" };
 
-export const idSchema = z.uuid();
+/** UUIDs compare without regard to case; stored ids are lower case. */
+export const idSchema = z.uuid().toLowerCase();
 export const versionSchema = z.int().positive();
 
 /** A date without a time or a time zone, as `YYYY-MM-DD`. */

@@ -8,6 +8,7 @@ import { SyncLine } from "./SyncLine";
 import { ActivityCard } from "../../components/activities/ActivityCard";
 import { ComplianceCard } from "../../components/activities/ComplianceCard";
 import { Page, QueryView } from "../../components/layout";
+import { ReassignmentNotice } from "../../components/organization/ReassignmentNotice";
 import { Button, Column, SectionLabel } from "../../components/ui";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useCacheQuery } from "../../hooks/useQueries";
@@ -22,6 +23,7 @@ function DashboardView({ dashboard }: { dashboard: Dashboard }): ReactElement {
   return (
     <Page refresh={useRefresh()}>
       <SyncLine />
+      <ReassignmentNotice />
       {dashboard.hasSites && <ScanCard />}
       {hasCounts && <CountTiles dashboard={dashboard} />}
       {hasActivities ? (

@@ -36,14 +36,18 @@ function restartSchedule(dueDate: CalendarDate): NextSchedule {
 
 /**
  * Returns the schedule of the occurrence after `activity`, or null when it does not recur. A cancelled occurrence has
- * neither a completion nor an expiry date, so under every anchor its series continues from `seriesDate`.
+ * no completion to count from, so under every anchor its series continues from `seriesDate`.
  */
 export function calculateNextSchedule(activity: Activity, timeZone: string): NextSchedule | null {
   const intervalMonths = getIntervalMonths(activity);
   if (intervalMonths === null) {
     return null;
   }
-  if (activity.recurrenceAnchor === "document_expiry" && activity.expiryDate !== null) {
+  if (
+    activity.recurrenceAnchor === "document_expiry" &&
+    activity.completedAt !== null &&
+    activity.expiryDate !== null
+  ) {
     return restartSchedule(addCalendarMonths(activity.expiryDate, -(activity.filingLeadMonths ?? 0)));
   }
   if (activity.recurrenceAnchor === "completion_date" && activity.completedAt !== null) {

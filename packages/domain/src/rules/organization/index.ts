@@ -1,3 +1,2 @@
 export * from "./members";
 export * from "./unitTree";
-export * from "../../labels";
