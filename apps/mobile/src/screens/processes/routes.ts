@@ -1,10 +1,24 @@
+import type { ProcessFilter } from "../../services/processes/list";
 import type { RouteTable } from "../routeTypes";
+import { ProcessDetailScreen } from "./ProcessDetailScreen";
+import { ProcessFormScreen } from "./ProcessFormScreen";
+import { ProcessListScreen } from "./ProcessListScreen";
+import { TemplateFormScreen } from "./TemplateFormScreen";
+import { TemplateListScreen } from "./TemplateListScreen";
 
 export type ProcessRouteParams = {
-  ProcessList: { moduleKey?: string } | undefined;
+  ProcessList: ProcessFilter | undefined;
   ProcessDetail: { processId: string };
+  /** With `processId` it edits; `moduleKey` presets a new process. */
   ProcessForm: { processId?: string; moduleKey?: string } | undefined;
   TemplateList: undefined;
+  TemplateForm: { templateId?: string };
 };
 
-export const processRoutes: RouteTable<ProcessRouteParams> = {};
+export const processRoutes: RouteTable<ProcessRouteParams> = {
+  ProcessList: { component: ProcessListScreen, titleKey: "navigation.processes" },
+  ProcessDetail: { component: ProcessDetailScreen, titleKey: "processes.detailTitle" },
+  ProcessForm: { component: ProcessFormScreen, titleKey: "processes.new" },
+  TemplateList: { component: TemplateListScreen, titleKey: "navigation.templates" },
+  TemplateForm: { component: TemplateFormScreen, titleKey: "processes.templates.new" },
+};

@@ -1,11 +1,108 @@
-import { and, eq } from "drizzle-orm";
+import {
+  canDecideRequest,
+  needsNewApprover,
+  type ApprovalRequest,
+  type ApprovalState,
+  type Process,
+} from "@ottempera/domain";
+import { and, asc, desc, eq, type SQL } from "drizzle-orm";
 
-import { approvalRequests } from "../../database/schema";
-import type { QueryContext } from "../context";
+import { isInList } from "../../database/cache";
+import { approvalRequests, processes } from "../../database/schema";
+import { matchSearch } from "../../database/search";
+import type { PageRange, QueryContext } from "../context";
+import { listRecords } from "../records";
+import { createApprovalStateReader } from "./state";
 
-export function countInboxRequests({ database, member }: QueryContext): Promise<number> {
-  return database.$count(
-    approvalRequests,
-    and(eq(approvalRequests.status, "pending"), eq(approvalRequests.approverId, member.id)),
-  );
+export type ApprovalView = "inbox" | "own" | "all" | "reassign_needed";
+
+export interface ApprovalSummary {
+  request: ApprovalRequest;
+  process: Process;
+  requesterName: string | undefined;
+  needsReassignment: boolean;
+}
+
+const WHOLE_LIST: PageRange = { offset: 0, limit: -1 };
+
+export function summarizeApproval(state: ApprovalState): ApprovalSummary {
+  const { request, process, members } = state;
+  return {
+    request,
+    process,
+    requesterName: members.find(({ id }) => id === request.requesterId)?.displayName,
+    needsReassignment: needsNewApprover(state, request),
+  };
+}
+
+async function selectStates(
+  context: QueryContext,
+  condition: SQL | undefined,
+  order: SQL,
+  { offset, limit }: PageRange,
+): Promise<ApprovalState[]> {
+  const rows = await context.database
+    .select({ request: approvalRequests.record })
+    .from(approvalRequests)
+    .innerJoin(processes, eq(processes.id, approvalRequests.processId))
+    .where(condition)
+    .orderBy(order, approvalRequests.id)
+    .limit(limit)
+    .offset(offset);
+  const readState = await createApprovalStateReader(context);
+  return Promise.all(rows.map(({ request }) => readState(request)));
+}
+
+function selectPendingStates(context: QueryContext, condition: SQL | undefined): Promise<ApprovalState[]> {
+  const isPending = eq(approvalRequests.status, "pending");
+  return selectStates(context, and(isPending, condition), asc(approvalRequests.createdAt), WHOLE_LIST);
+}
+
+/** The list and the Dashboard count share this, so the count equals the length of the inbox. */
+async function listInboxStates(context: QueryContext, condition?: SQL): Promise<ApprovalState[]> {
+  const { member } = context;
+  const delegatorIds = (await listRecords(context, "delegations"))
+    .filter(({ delegateId }) => delegateId === member.id)
+    .map(({ delegatorId }) => delegatorId);
+  const isAddressed = isInList(approvalRequests.approverId, [member.id, ...delegatorIds]);
+  const states = await selectPendingStates(context, and(isAddressed, condition));
+  return states.filter((state) => canDecideRequest(state, member));
+}
+
+export async function countInboxRequests(context: QueryContext): Promise<number> {
+  return (await listInboxStates(context)).length;
+}
+
+async function listViewStates(
+  context: QueryContext,
+  view: ApprovalView,
+  condition: SQL | undefined,
+  range: PageRange,
+): Promise<ApprovalState[]> {
+  const slicePage = (states: ApprovalState[]): ApprovalState[] =>
+    states.slice(range.offset, range.offset + range.limit);
+  const newestFirst = desc(approvalRequests.createdAt);
+  switch (view) {
+    case "inbox":
+      return slicePage(await listInboxStates(context, condition));
+    case "reassign_needed": {
+      const states = await selectPendingStates(context, condition);
+      return slicePage(states.filter((state) => needsNewApprover(state, state.request)));
+    }
+    case "own": {
+      const isOwn = eq(approvalRequests.requesterId, context.member.id);
+      return selectStates(context, and(isOwn, condition), newestFirst, range);
+    }
+    case "all":
+      return selectStates(context, condition, newestFirst, range);
+  }
+}
+
+/** Requests that wait for the member come oldest first, and the others newest first. `search` matches the process. */
+export async function listApprovals(
+  context: QueryContext,
+  { view, search }: { view: ApprovalView; search?: string },
+  range: PageRange,
+): Promise<ApprovalSummary[]> {
+  return (await listViewStates(context, view, matchSearch(processes, search), range)).map(summarizeApproval);
 }

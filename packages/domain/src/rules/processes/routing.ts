@@ -59,15 +59,31 @@ function findUnmatchedIndex(candidateLists: Member[][]): number {
   return candidateLists.findIndex((candidates) => !assignMember(candidates, new Set()));
 }
 
-/** Returns the preferred candidate for `step`, skipping one without whom a later step would have nobody. */
+/** Returns the named approver of `step` if eligible, or else its candidates whose approval limit is sufficient. */
+function listPreferredCandidates(submission: Submission, step: ProcessStep): Member[] {
+  const candidates = listRoutingCandidates(submission, step);
+  const namedApprover = candidates.find((member) => member.id === step.approverId);
+  return namedApprover
+    ? [namedApprover]
+    : candidates.filter((member) => !findApprovalLimitError(submission.process, step.id, [member]));
+}
+
+/** Returns the first candidate for `step` who leaves each later step a preferred candidate or, failing that, any. */
 export function chooseApprover(submission: Submission, step: ProcessStep): Member | null {
   const candidates = listRoutingCandidates(submission, step);
-  const laterLists = listLaterApprovalSteps(submission.process.steps, step.id).map((laterStep) => {
-    const laterCandidates = listRoutingCandidates(submission, laterStep);
-    const namedApprover = laterCandidates.find((member) => member.id === laterStep.approverId);
-    return namedApprover ? [namedApprover] : laterCandidates;
-  });
-  return candidates.find((member) => findUnmatchedIndex([[member], ...laterLists]) === -1) ?? candidates[0] ?? null;
+  const laterSteps = listLaterApprovalSteps(submission.process.steps, step.id);
+
+  function findUnreservedCandidate(listCandidates: typeof listRoutingCandidates): Member | undefined {
+    const laterLists = laterSteps.map((laterStep) => listCandidates(submission, laterStep));
+    return candidates.find((member) => findUnmatchedIndex([[member], ...laterLists]) === -1);
+  }
+
+  return (
+    findUnreservedCandidate(listPreferredCandidates) ??
+    findUnreservedCandidate(listRoutingCandidates) ??
+    candidates[0] ??
+    null
+  );
 }
 
 export function buildNoApproverError({ order, title }: ProcessStep): ApiError {

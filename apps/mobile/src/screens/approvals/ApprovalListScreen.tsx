@@ -1,0 +1,74 @@
+import { hasPermission, type Permission } from "@ottempera/domain";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ApprovalCard } from "../../components/approvals/ApprovalCard";
+import { OfflineNotice } from "../../components/approvals/OfflineNotice";
+import { HeaderMenu, ListPage } from "../../components/layout";
+import { Card, Chip, ChipRow, ListRow } from "../../components/ui";
+import { usePermission, useProfile } from "../../hooks/useAccount";
+import { useFilter } from "../../hooks/useFilter";
+import { usePagedCacheQuery } from "../../hooks/useQueries";
+import { listApprovals, type ApprovalView } from "../../services/approvals/list";
+import type { ScreenProps } from "../routeTypes";
+
+const VIEWS: { name: ApprovalView; permission: Permission }[] = [
+  { name: "inbox", permission: "approvals.decide" },
+  { name: "own", permission: "processes.writeOwn" },
+  { name: "all", permission: "approvals.read" },
+  { name: "reassign_needed", permission: "work.reassign" },
+];
+
+export function ApprovalListScreen({ navigation }: ScreenProps<"ApprovalList">): ReactElement {
+  const { t } = useTranslation();
+  const { member } = useProfile();
+  const defaultView = usePermission("approvals.decide") ? "inbox" : "all";
+  const [view, setView] = useState<ApprovalView>(defaultView);
+  const { filter, listProps } = useFilter<{ search?: string }>(undefined);
+  const query = usePagedCacheQuery(["listApprovals", view, filter], (context, range) =>
+    listApprovals(context, { ...filter, view }, range),
+  );
+  const openDelegations = (): void => navigation.navigate("DelegationList");
+
+  const filters = (
+    <>
+      <ChipRow>
+        {VIEWS.filter(({ permission }) => hasPermission(member.role, permission)).map(({ name }) => (
+          <Chip
+            key={name}
+            label={t(`approvals.view.${name}`)}
+            isSelected={name === view}
+            onPress={() => setView(name)}
+          />
+        ))}
+      </ChipRow>
+      <OfflineNotice />
+    </>
+  );
+  const delegationLink = (
+    <Card>
+      <ListRow
+        icon="swap-horiz"
+        title={t("approvals.delegations.title")}
+        description={t("approvals.delegations.hint")}
+        onPress={openDelegations}
+      />
+    </Card>
+  );
+  return (
+    <>
+      <HeaderMenu
+        actions={[{ label: t("approvals.delegations.title"), icon: "swap-horiz", onPress: openDelegations }]}
+      />
+      <ListPage
+        {...listProps}
+        query={query}
+        getKey={({ request }) => request.id}
+        renderItem={(summary) => <ApprovalCard summary={summary} />}
+        filters={filters}
+        emptyState={{ title: t(`approvals.empty.${view}`), message: t("approvals.emptyHint") }}
+        footer={view === "inbox" ? delegationLink : undefined}
+      />
+    </>
+  );
+}

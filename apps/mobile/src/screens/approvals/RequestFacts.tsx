@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { DetailRow, Notice, Section, Text } from "../../components/ui";
+import { usePermission, useProfile } from "../../hooks/useAccount";
+import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useErrorMessage } from "../../hooks/useErrorMessage";
+import { useFormatter } from "../../hooks/useFormatter";
+import type { ApprovalDetail } from "../../services/approvals/detail";
+
+/** Says what stands between a pending request and a decision, and on whose behalf the member would decide. */
+export function RequestNotices({ detail }: { detail: ApprovalDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { member } = useProfile();
+  const navigation = useAppNavigation();
+  const getErrorMessage = useErrorMessage();
+  const canSetLimits = usePermission("approvalLimits.write");
+  const { request, nameById, canDecide, needsReassignment, segregationError, limitError } = detail;
+  const limitsAction = {
+    label: t("approvals.openApprovalLimits"),
+    onPress: () => navigation.navigate("ApprovalLimits"),
+  };
+  if (needsReassignment) {
+    return <Notice tone="warning" messages={[t("approvals.needsNewApprover")]} />;
+  }
+  return (
+    <>
+      {segregationError && <Notice tone="info" messages={[getErrorMessage(segregationError)]} />}
+      {canDecide && request.approverId !== null && request.approverId !== member.id && (
+        <Notice tone="info" messages={[t("approvals.decidingAsDelegate", { name: nameById[request.approverId] })]} />
+      )}
+      {limitError && (
+        <Notice
+          tone="warning"
+          messages={[getErrorMessage(limitError)]}
+          action={canSetLimits ? limitsAction : undefined}
+        />
+      )}
+    </>
+  );
+}
+
+export function RequestSection({
+  detail: { request, process, requesterName, isCurrentSubmission },
+}: {
+  detail: ApprovalDetail;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatDateTime, formatMoney } = useFormatter();
+  return (
+    <Section title={t("approvals.request")}>
+      {isCurrentSubmission && !!process.description && <Text>{process.description}</Text>}
+      <DetailRow
+        label={t("processes.amount")}
+        value={request.amountCents !== null && formatMoney(request.amountCents)}
+      />
+      <DetailRow label={t("processes.counterparty")} value={request.counterparty} />
+      <DetailRow label={t("approvals.step")} value={request.stepTitle} />
+      <DetailRow label={t("approvals.requester")} value={requesterName} />
+      <DetailRow label={t("approvals.requestedAt")} value={formatDateTime(request.createdAt)} />
+      <DetailRow
+        label={t("processes.detailTitle")}
+        value={process.reference}
+        onPress={() => navigation.navigate("ProcessDetail", { processId: process.id })}
+      />
+    </Section>
+  );
+}
