@@ -15,7 +15,7 @@ export const organizationScenes: Record<string, Scene> = {
     await pressControl(t("organization.details.title"));
     await saveScreenshot("details");
     await pressControl(t("organization.details.timeZone"));
-    await enterText(t("common.search"), "ro");
+    await enterText(t("common.search"), "rom");
     await saveScreenshot("time-zones");
     await pressControl(t("common.close"));
     await pressControl(t("common.back"));

@@ -30,7 +30,7 @@ export function useOpenRecord(): (entityType: EntityType, id: string) => Promise
       case "approval_request":
         return navigation.push("ApprovalDetail", { requestId: id });
       case "delegation":
-        return navigation.push("ApprovalList");
+        return navigation.push("DelegationList");
       case "site":
         return navigation.push("SiteDetail", { siteId: id });
       case "asset":
@@ -40,8 +40,11 @@ export function useOpenRecord(): (entityType: EntityType, id: string) => Promise
       case "non_conformity":
         return navigation.push("NonConformityDetail", { nonConformityId: id });
       case "model_version":
-      case "model_acknowledgement":
-        return navigation.push("Controls");
+        return navigation.push("ModelVersionDetail", { modelVersionId: id });
+      case "model_acknowledgement": {
+        const { modelVersionId } = await getRecord(context, "modelAcknowledgements", id);
+        return navigation.push("ModelVersionDetail", { modelVersionId });
+      }
       case "attachment": {
         const { ownerType, ownerId } = await getRecord(context, "attachments", id);
         return openRecord(ENTITY_TYPE_BY_COLLECTION[COLLECTION_BY_OWNER_TYPE[ownerType]], ownerId);

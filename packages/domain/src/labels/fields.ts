@@ -196,8 +196,6 @@ const AUDIT_DETAILS: Record<string, FieldDefinition> = {
   createdCount: { en: "Records added", it: "Elementi aggiunti", formatValue: formatNumber },
   endSeries: { en: "Series ended", it: "Serie terminata", formatValue: formatBoolean },
   entityType: { en: "Record type", it: "Tipo di elemento", formatValue: createEnumFormatter("entityType") },
-  evidenceFrom: { en: "Evidence from", it: "Evidenze dal", formatValue: formatDate },
-  evidenceTo: { en: "Evidence until", it: "Evidenze fino al", formatValue: formatDate },
   from: { en: "From", it: "Dal", formatValue: formatDate },
   isOnTimeByDeviceClockOnly: {
     en: "On time only by the device's clock",

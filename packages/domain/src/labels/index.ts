@@ -1,5 +1,5 @@
 export * from "./auditSentence";
 export * from "./fieldChanges";
 export { isInternalField } from "./fields";
-export { formatSector, getRecordName, type FormatContext, type NamedCollection } from "./valueFormatters";
+export { formatMoney, formatSector, getRecordName, type FormatContext, type NamedCollection } from "./valueFormatters";
 export * from "./values";

@@ -1,4 +1,3 @@
-import { getTimezoneOffset } from "date-fns-tz";
 import { z } from "zod";
 
 import {
@@ -10,10 +9,19 @@ import {
   versionedRequestSchema,
 } from "./common";
 
+function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat("en", { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export const timeZoneSchema = z
   .string()
   .regex(/^[A-Za-z]{2}[\w/+-]{1,60}$/)
-  .refine((timeZone) => !Number.isNaN(getTimezoneOffset(timeZone)), { error: "timeZone must be an IANA name" });
+  .refine(isKnownTimeZone, { error: "timeZone must be an IANA name" });
 
 const editableFieldsSchema = z.object({
   name: nameSchema,

@@ -1,7 +1,7 @@
 export const audit = {
   empty: "No events yet",
   emptyHint: "Every change appears here once it reaches the server.",
-  person: "Person",
+  person: "Done by",
   recordType: "Record type",
   action: "Action",
   period: "Period",

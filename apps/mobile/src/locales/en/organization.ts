@@ -87,7 +87,8 @@ export const organization = {
     currentWork: "Current work",
     deactivatedHolder: "Deactivated, but still holds work",
     readOnlyHolder: "Read-only, but still holds work",
-    explanation: "Choose who takes over. If one item cannot be reassigned, nothing changes. This needs a connection.",
+    explanation:
+      "Choose who takes over; work with no successor stays as it is. If one item cannot be reassigned, nothing changes. This needs a connection.",
     assigneeId: "New assignee",
     ownerId: "New process owner",
     approverId: "New approver",

@@ -3,7 +3,7 @@ import type { audit as english } from "../en/audit";
 export const audit: typeof english = {
   empty: "Ancora nessun evento",
   emptyHint: "Ogni modifica compare qui appena arriva al server.",
-  person: "Persona",
+  person: "Autore",
   recordType: "Tipo",
   action: "Azione",
   period: "Periodo",

@@ -89,7 +89,8 @@ export const organization: typeof english = {
     currentWork: "Incarichi in corso",
     deactivatedHolder: "Accesso disattivato, ma ha ancora incarichi",
     readOnlyHolder: "In sola lettura, ma ha ancora incarichi",
-    explanation: "Scegli chi subentra. Se un incarico non si può riassegnare, non cambia nulla. Serve la connessione.",
+    explanation:
+      "Scegli chi subentra: gli incarichi senza un sostituto restano invariati. Se un incarico non si può riassegnare, non cambia nulla. Serve la connessione.",
     assigneeId: "Nuovo incaricato",
     ownerId: "Nuovo responsabile dei processi",
     approverId: "Nuovo approvatore",

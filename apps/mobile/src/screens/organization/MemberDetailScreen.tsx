@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Page, QueryView } from "../../components/layout";
-import { Button, DetailRow, Notice, Section, Text } from "../../components/ui";
+import { Button, ListRow, Notice, Section, Text } from "../../components/ui";
 import { usePermission, useProfile } from "../../hooks/useAccount";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useCacheQuery } from "../../hooks/useQueries";
@@ -29,12 +29,15 @@ function MemberDetailView({ member, unitName, workCounts }: MemberSummary & { wo
       <MemberMenu member={member} holdsWork={hasWork(workCounts)} />
       <MemberCard member={member} unitName={unitName} />
       <Section title={t("activities.details")}>
-        <DetailRow label={t("auth.email")} value={member.email} />
-        <DetailRow
-          label={t("organization.limits.limit")}
-          value={hasPermission(member.role, "approvals.decide") && formatLimit(member)}
-          onPress={canSetLimit ? () => navigation.navigate("ApprovalLimitForm", params) : undefined}
-        />
+        <ListRow icon="mail-outline" title={t("auth.email")} description={member.email} />
+        {hasPermission(member.role, "approvals.decide") && (
+          <ListRow
+            icon="euro"
+            title={t("organization.limits.limit")}
+            description={formatLimit(member)}
+            onPress={canSetLimit ? () => navigation.navigate("ApprovalLimitForm", params) : undefined}
+          />
+        )}
       </Section>
       {hasWork(workCounts) && (
         <Section title={t("organization.reassignment.currentWork")} gap="md">

@@ -19,6 +19,7 @@ it.each([
 it.each([
   ["name", " "],
   ["timeZone", "Europe/Milan"],
+  ["timeZone", "constructor"],
   ["whistleblowingUrl", "http://reports.example.com"],
 ])("refuses %s=%s", async (fieldName, value) => {
   const { admin } = await createCompany();

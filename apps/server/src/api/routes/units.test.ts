@@ -139,3 +139,20 @@ describe("DELETE /units/:id", () => {
     expect((await company.admin.pullChanges()).records.processes).toMatchObject([{ unitId: company.rootUnitId }]);
   });
 });
+
+describe("with a model version in force", () => {
+  it.each([
+    ["a new unit", () => createUnit(company), 1],
+    ["a new name", (unit) => updateUnit(unit, { name: "Workshop" }), 1],
+    ["a deletion", deleteUnit, 1],
+    ["an update that changes nothing", (unit) => updateUnit(unit, { name: unit.name }), 0],
+  ])("counts the review activities after %s", async (_description, changeTree, expectedCount) => {
+    const unit = await createUnit(company);
+    const modelVersion = { id: randomUUID(), title: "First edition", resolutionDate: "2027-01-01" };
+    await company.admin.post("/model-versions", modelVersion);
+
+    await changeTree(unit);
+
+    expect((await company.admin.get("/activities")).body.items).toHaveLength(expectedCount);
+  });
+});

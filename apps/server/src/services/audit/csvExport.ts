@@ -12,7 +12,6 @@ import {
   type FormatContext,
   type Language,
 } from "@ottempera/domain";
-import { formatInTimeZone } from "date-fns-tz";
 
 import { createFormatContext } from "./formatContext";
 import { iterateFilteredEvents } from "./listing";
@@ -38,10 +37,16 @@ function formatChanges(context: FormatContext, event: AuditEvent): string {
 }
 
 async function* iterateCsvRows(context: FormatContext, events: AsyncIterable<AuditEvent>): AsyncGenerator<CsvRow> {
+  // The sv-SE pattern is `2027-01-15 10:00:00`, which a spreadsheet reads in every locale.
+  const timeFormat = new Intl.DateTimeFormat("sv-SE", {
+    timeZone: context.timeZone,
+    dateStyle: "short",
+    timeStyle: "medium",
+  });
   for await (const event of events) {
     yield [
       event.sequence,
-      formatInTimeZone(event.at, context.timeZone, "yyyy-MM-dd HH:mm:ss"),
+      timeFormat.format(new Date(event.at)),
       formatAuditActor(context, event.actorId),
       formatAuditAction(event.action, context),
       VALUE_LABELS[context.language].entityType[event.entityType],
