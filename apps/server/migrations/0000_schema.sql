@@ -280,6 +280,7 @@ CREATE TABLE `non_conformities` (
 --> statement-breakpoint
 CREATE INDEX `non_conformities_sequence` ON `non_conformities` (`org_id`,`sequence`);--> statement-breakpoint
 CREATE INDEX `non_conformities_asset` ON `non_conformities` (`asset_id`,`status`);--> statement-breakpoint
+CREATE INDEX `non_conformities_activity` ON `non_conformities` (`activity_id`);--> statement-breakpoint
 CREATE TABLE `obligation_exclusions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`org_id` text NOT NULL,
