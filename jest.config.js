@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
   "unicode-",
   "dfa",
   "brotli",
+  "iconv-lite",
 ];
 
 export default {

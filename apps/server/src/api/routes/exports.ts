@@ -1,3 +1,31 @@
-import type { ApiInstance } from "../types";
+import { getCalendarDate, importEntityTypeSchema, listExportQuerySchema } from "@ottempera/domain";
+import { z } from "zod";
 
-export function registerExportRoutes(_app: ApiInstance): void {}
+import { CSV_CONTENT_TYPE } from "../../core/csv";
+import { recordExport } from "../../services/imports/auditEvents";
+import { exportList } from "../../services/imports/listExport";
+import { sendDownload } from "../download";
+import type { ApiInstance } from "../types";
+import { runTransaction } from "../../core/transaction";
+
+export function registerExportRoutes(app: ApiInstance): void {
+  app.get(
+    "/exports/:entityType",
+    {
+      config: { permission: "exports.run" },
+      schema: {
+        summary: "Export a list as a CSV file that the importer reads back",
+        params: z.object({ entityType: importEntityTypeSchema }),
+        querystring: listExportQuerySchema,
+      },
+    },
+    async ({ readContext, params: { entityType }, query }, reply) => {
+      const fileName = `${entityType}-${getCalendarDate(readContext.now, readContext.organization.timeZone)}.csv`;
+      await runTransaction(app.dependencies, (transaction) =>
+        recordExport({ ...readContext, ...transaction }, fileName),
+      );
+      const content = exportList(readContext, entityType, query.language ?? readContext.member.language);
+      return sendDownload(reply, fileName, CSV_CONTENT_TYPE, content);
+    },
+  );
+}
