@@ -2,7 +2,7 @@ import { NEW_ADMIN_EMAIL, TEST_EMAIL_BY_ROLE } from "../../logins";
 import type { Scene } from "../driver";
 
 export const controlScenes: Record<string, Scene> = {
-  async "controls-non-conformities"({ t, signIn, openDrawerEntry, pressControl, enterText, saveScreenshot }) {
+  async "controls-non-conformities"({ t, page, signIn, openDrawerEntry, pressControl, enterText, saveScreenshot }) {
     await signIn(TEST_EMAIL_BY_ROLE.officer);
     await openDrawerEntry(t("navigation.nonConformities"));
     await saveScreenshot("list");
@@ -23,6 +23,7 @@ export const controlScenes: Record<string, Scene> = {
     await enterText(t("nonConformities.disciplinaryNote"), "Ammonizione scritta al capoturno.");
     await saveScreenshot("disciplinary-decision");
     await pressControl(t("nonConformities.close"));
+    await page.getByText(`${t("nonConformities.closed")} ·`).waitFor();
     await saveScreenshot("closed");
   },
 

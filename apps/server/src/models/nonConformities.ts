@@ -41,5 +41,6 @@ export const nonConformities = sqliteTable(
   (table) => [
     index("non_conformities_sequence").on(table.orgId, table.sequence),
     index("non_conformities_asset").on(table.assetId, table.status),
+    index("non_conformities_activity").on(table.activityId),
   ],
 );

@@ -20,6 +20,7 @@ export const supervisoryKindSchema = z.enum([
   "module_changed",
   "offense_mapping_changed",
   "process_downgraded",
+  "auditor_deactivated",
 ]);
 export type SupervisoryKind = z.infer<typeof supervisoryKindSchema>;
 

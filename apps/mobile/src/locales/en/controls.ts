@@ -17,7 +17,7 @@ export const controls = {
     none: "The app finds no gap in the data that it checks.",
     noModel: "No version of the model is in force",
     noDocument: "The model in force has no PDF",
-    openReview: "A review of the model is due by {{date}}",
+    openReview: "The model needs a review, due {{date}}",
     missingAcknowledgements_one: "{{count}} person has not acknowledged the model",
     missingAcknowledgements_other: "{{count}} people have not acknowledged the model",
     openViolations_one: "{{count}} open violation",
@@ -66,7 +66,7 @@ export const controls = {
   },
   protocols: {
     title: "Decision protocols",
-    summary: "With protocol and approval: {{approvedCount}} of {{totalCount}}",
+    summary: "Processes approved: {{approvedCount}} of {{totalCount}}",
     introduction:
       "An administrative or authorisation process linked to an offence family becomes active only with a written protocol and an approval (art. 6(2)(b)).",
     hasProtocol: "Written protocol",

@@ -19,7 +19,7 @@ export const controls: typeof english = {
     none: "L'app non rileva lacune nei dati che controlla.",
     noModel: "Nessuna versione del Modello è in vigore",
     noDocument: "Manca il PDF del Modello in vigore",
-    openReview: "Riesame del Modello da completare: scadenza {{date}}",
+    openReview: "Modello da riesaminare, scadenza {{date}}",
     missingAcknowledgements_one: "{{count}} persona non ha preso visione del Modello",
     missingAcknowledgements_other: "{{count}} persone non hanno preso visione del Modello",
     openViolations_one: "{{count}} violazione aperta",
@@ -68,7 +68,7 @@ export const controls: typeof english = {
   },
   protocols: {
     title: "Protocolli decisionali",
-    summary: "Con protocollo e approvazione: {{approvedCount}} su {{totalCount}}",
+    summary: "Processi approvati: {{approvedCount}} su {{totalCount}}",
     introduction:
       "Un processo amministrativo o autorizzativo collegato a una famiglia di reati diventa attivo solo con un protocollo scritto e un'approvazione (art. 6, c. 2, lett. b).",
     hasProtocol: "Protocollo scritto",
@@ -123,7 +123,7 @@ export const controls: typeof english = {
   },
   whistleblowing: {
     title: "Whistleblowing",
-    summary: "Il canale per le segnalazioni riservate",
+    summary: "Canale di segnalazione riservato",
     introduction:
       "Usa questo canale per segnalare condotte illecite o violazioni del Modello. La legge tutela la tua identità e vieta le ritorsioni (art. 6, c. 2-bis; D.Lgs. 24/2023).",
     privacy:

@@ -17,7 +17,7 @@ export const nonConformities: typeof english = {
   unassigned: "Non assegnata",
   description: "Descrizione del problema",
   descriptionHint:
-    "Viene salvata con il tuo nome. Per una segnalazione riservata usa il canale di whistleblowing in Controlli 231.",
+    "Viene salvata con il tuo nome. Per una segnalazione riservata usa il canale di whistleblowing in Presidi 231.",
   severity: "Gravità",
   assignee: "Assegnatario",
   dueDate: "Scadenza",

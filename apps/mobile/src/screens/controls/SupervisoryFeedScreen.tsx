@@ -23,6 +23,7 @@ const TONE_BY_KIND: Record<SupervisoryKind, Tone> = {
   on_time_by_device_clock: "warning",
   self_closed_non_conformity: "warning",
   process_downgraded: "warning",
+  auditor_deactivated: "warning",
   role_changed: "info",
   limit_changed: "info",
   module_changed: "info",

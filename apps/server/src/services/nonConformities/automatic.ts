@@ -14,6 +14,7 @@ import {
 import { insertNonConformity } from "./opening";
 import type { WriteContext } from "../../core/context";
 import { getLinkedRecord, listRecords } from "../../core/recordQueries";
+import { updateRecord } from "../../core/recordWrites";
 
 const FINDING_NAMES = {
   not_found: { en: "Asset not found", it: "Bene non trovato" },
@@ -45,7 +46,15 @@ function describeSurvey(survey: Survey, asset: Asset, language: Language): strin
 /** Opens one for a survey that found a fault, unless one is open for the asset. */
 export function openSurveyNonConformity(context: WriteContext, survey: Survey): void {
   const severity = findSurveySeverity(survey);
-  if (!severity || listRecords(context, "nonConformities", { assetId: survey.assetId, status: "open" }).length > 0) {
+  if (!severity) {
+    return;
+  }
+  const [openNonConformity] = listRecords(context, "nonConformities", { assetId: survey.assetId, status: "open" });
+  if (openNonConformity) {
+    // Otherwise a minor open finding would keep a severe one from the supervisory body.
+    if (severity === "high") {
+      updateRecord(context, "nonConformities", openNonConformity, { severity }, { raisesVersion: false });
+    }
     return;
   }
   const asset = getLinkedRecord(context, "assets", survey.assetId);

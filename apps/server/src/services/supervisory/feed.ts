@@ -2,20 +2,19 @@
 import {
   listSupervisoryKinds,
   type AuditDiff,
-  type AuditEvent,
   type ListSupervisoryEventsQuery,
   type Page,
-  type ProcessClassification,
   type SupervisoryEvent,
 } from "@ottempera/domain";
 import { and, desc, eq, gt, lte, sql } from "drizzle-orm";
 import { z } from "zod";
 
+import { getMemberAtEvent, getProcessAtEvent } from "./history";
 import { getChainHead } from "../../core/auditChain";
 import type { OrganizationContext } from "../../core/context";
 import { cacheStatement } from "../../core/database";
 import { buildPage, decodeCursor, iterateRows } from "../../core/paging";
-import { activities, auditEvents } from "../../models";
+import { auditEvents } from "../../models";
 import { isSupervisoryCandidate } from "../../models/supervisoryCandidates";
 import type { SequenceRange } from "../sync/cacheQueries";
 
@@ -36,32 +35,6 @@ const getCandidatesStatement = cacheStatement((database) =>
     .prepare(),
 );
 
-// `entityId` is a process, or an activity, whose process never changes.
-const getProcessHistoryStatement = cacheStatement((database) => {
-  const entityId = sql.placeholder("entityId");
-  const processId = sql`coalesce((select ${activities.processId} from ${activities} where ${activities.id} = ${entityId}), ${entityId})`;
-  return database
-    .select({ diff: auditEvents.diff })
-    .from(auditEvents)
-    .where(and(eq(auditEvents.entityId, processId), lte(auditEvents.sequence, sql.placeholder("sequence"))))
-    .orderBy(desc(auditEvents.sequence))
-    .prepare();
-});
-
-function getProcessAtEvent(
-  { database }: OrganizationContext,
-  { entityId, sequence }: AuditEvent,
-): ProcessClassification {
-  const diffs = getProcessHistoryStatement(database)
-    .all({ entityId, sequence })
-    .map(({ diff }) => JSON.parse(diff) as AuditDiff);
-  const entries = ["type", "riskLevel", "offenseKeys"].map((fieldName) => [
-    fieldName,
-    diffs.find((diff) => fieldName in diff)?.[fieldName]?.to,
-  ]);
-  return Object.fromEntries(entries) as ProcessClassification;
-}
-
 /** Returns the candidate events of `range`, newest first. A candidate that is routine has no `kinds`. */
 export function readCandidateEvents(
   context: OrganizationContext,
@@ -71,7 +44,11 @@ export function readCandidateEvents(
   const rows = getCandidatesStatement(context.database).all({ ...range, orgId: context.organization.id, limit });
   return rows.map((row) => {
     const event = { ...row, diff: JSON.parse(row.diff) as AuditDiff };
-    return { ...event, kinds: listSupervisoryKinds(event, () => getProcessAtEvent(context, event)) };
+    const history = {
+      getProcess: () => getProcessAtEvent(context, event),
+      getMember: () => getMemberAtEvent(context, event),
+    };
+    return { ...event, kinds: listSupervisoryKinds(event, history) };
   });
 }
 

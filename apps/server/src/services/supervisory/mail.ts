@@ -21,7 +21,7 @@ const TEXT_BY_LANGUAGE = {
     subject: "Flusso informativo settimanale all'Organismo di Vigilanza",
     eventCount: "Eventi da segnalare non compresi nei precedenti invii (D.Lgs. 231/2001, art. 6, c. 2, lett. d)",
     latestEvents: "Eventi più recenti",
-    seeApp: "Il flusso completo è nell'app Ottempera, in Controlli 231.",
+    seeApp: "Il flusso completo è nell'app Ottempera, in Presidi 231.",
     head: "Impronta (hash) del registro di audit, all'evento n.",
     keepMail:
       "Conserva questo messaggio fuori dai sistemi aziendali. Con questa impronta, verify-audit mostra se un evento registrato fin qui viene in seguito modificato o rimosso.",

@@ -20,4 +20,5 @@ export const SUPERVISORY_KIND_NAMES: Record<SupervisoryKind, Record<Language, st
   module_changed: { en: "Module turned on or off", it: "Modulo attivato o disattivato" },
   offense_mapping_changed: { en: "Offence mapping changed", it: "Mappatura dei reati modificata" },
   process_downgraded: { en: "Process downgraded", it: "Processo declassato" },
+  auditor_deactivated: { en: "Supervisory body member deactivated", it: "Componente dell'OdV disattivato" },
 };

@@ -1,10 +1,13 @@
 // Art. 6(2)(d): which audit events are reported to the supervisory body.
-import { CORE_MODULE_KEY, type AuditEvent, type Process, type SupervisoryKind } from "../../schemas";
+import { CORE_MODULE_KEY, type AuditEvent, type Member, type Process, type SupervisoryKind } from "../../schemas";
 
-export type ProcessClassification = Pick<Process, "type" | "riskLevel" | "offenseKeys">;
+/** The records of an event as they were once it was written, whatever happened to them later. */
+interface EventHistory {
+  /** The event's process, or that of its activity. */
+  getProcess: () => Pick<Process, "type" | "riskLevel" | "offenseKeys">;
+  getMember: () => Pick<Member, "role">;
+}
 
-/** Returns the event's process, or that of its activity, as it was when the event was written. */
-type ProcessGetter = () => ProcessClassification;
 type KindMatches = (SupervisoryKind | false)[];
 
 function matchApprovalKinds({ action }: AuditEvent): KindMatches {
@@ -15,7 +18,7 @@ function matchApprovalKinds({ action }: AuditEvent): KindMatches {
   ];
 }
 
-function matchActivityKinds({ action, diff }: AuditEvent, getProcess: ProcessGetter): KindMatches {
+function matchActivityKinds({ action, diff }: AuditEvent, { getProcess }: EventHistory): KindMatches {
   const isPostponed = action === "update" && !!diff.dueDate && String(diff.dueDate.to) > String(diff.dueDate.from);
   return [
     action === "mark_overdue" && getProcess().riskLevel === "high" && "high_risk_overdue",
@@ -34,7 +37,7 @@ function matchNonConformityKinds({ diff }: AuditEvent): KindMatches {
 }
 
 /** A downgrade is reported because it keeps the process's later delays and cancellations out of the feed. */
-function matchProcessKinds({ action, diff }: AuditEvent, getProcess: ProcessGetter): KindMatches {
+function matchProcessKinds({ action, diff }: AuditEvent, { getProcess }: EventHistory): KindMatches {
   const isMappingChanged =
     action === "create" || action === "archive" ? getProcess().offenseKeys.length > 0 : "offenseKeys" in diff;
   return [
@@ -43,22 +46,28 @@ function matchProcessKinds({ action, diff }: AuditEvent, getProcess: ProcessGett
   ];
 }
 
-function matchMemberKinds({ action, diff }: AuditEvent): KindMatches {
-  return action === "create" ? [] : ["role" in diff && "role_changed", "approvalLimitCents" in diff && "limit_changed"];
+function matchMemberKinds({ action, diff }: AuditEvent, { getMember }: EventHistory): KindMatches {
+  return action === "create"
+    ? []
+    : [
+        "role" in diff && "role_changed",
+        "approvalLimitCents" in diff && "limit_changed",
+        diff.active?.to === false && getMember().role === "auditor" && "auditor_deactivated",
+      ];
 }
 
-function matchKinds(event: AuditEvent, getProcess: ProcessGetter): KindMatches {
+function matchKinds(event: AuditEvent, history: EventHistory): KindMatches {
   switch (event.entityType) {
     case "approval_request":
       return matchApprovalKinds(event);
     case "activity":
-      return matchActivityKinds(event, getProcess);
+      return matchActivityKinds(event, history);
     case "non_conformity":
       return matchNonConformityKinds(event);
     case "process":
-      return matchProcessKinds(event, getProcess);
+      return matchProcessKinds(event, history);
     case "member":
-      return matchMemberKinds(event);
+      return matchMemberKinds(event, history);
     case "module":
       return [event.entityLabel !== CORE_MODULE_KEY && "module_changed"];
     case "offense_exclusion":
@@ -69,6 +78,6 @@ function matchKinds(event: AuditEvent, getProcess: ProcessGetter): KindMatches {
 }
 
 /** Returns the reasons for which `event` is reported; none when it is routine. */
-export function listSupervisoryKinds(event: AuditEvent, getProcess: ProcessGetter): SupervisoryKind[] {
-  return matchKinds(event, getProcess).filter((kind) => kind !== false);
+export function listSupervisoryKinds(event: AuditEvent, history: EventHistory): SupervisoryKind[] {
+  return matchKinds(event, history).filter((kind) => kind !== false);
 }
