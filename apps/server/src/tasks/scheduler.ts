@@ -6,6 +6,8 @@ import { deleteExpiredTokens } from "./jobs/deleteExpiredTokens";
 import { deleteOrphanedFiles } from "./jobs/deleteOrphanedFiles";
 import { deliverMail } from "./jobs/deliverMail";
 import { markOverdueActivities } from "./jobs/markOverdueActivities";
+import { sendDailyDigests } from "./jobs/sendDailyDigests";
+import { sendSupervisoryMail } from "./jobs/sendSupervisoryMail";
 
 interface Job {
   name: string;
@@ -20,6 +22,8 @@ const EVERY_DAY = "0 20 2 * * *";
 
 const JOBS: Job[] = [
   { name: "markOverdueActivities", cronPattern: EVERY_QUARTER_HOUR, runJob: markOverdueActivities },
+  { name: "sendDailyDigests", cronPattern: EVERY_QUARTER_HOUR, runJob: sendDailyDigests },
+  { name: "sendSupervisoryMail", cronPattern: EVERY_QUARTER_HOUR, runJob: sendSupervisoryMail },
   { name: "deliverMail", cronPattern: EVERY_SECOND, runJob: deliverMail },
   { name: "deleteExpiredTokens", cronPattern: EVERY_DAY, runJob: deleteExpiredTokens },
   { name: "deleteOrphanedFiles", cronPattern: EVERY_DAY, runJob: deleteOrphanedFiles },
