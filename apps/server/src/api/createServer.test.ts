@@ -25,6 +25,15 @@ describe("requests", () => {
     expect((await company.officer.request("GET", "/activities", undefined, headers)).status).toBe(200);
   });
 
+  it("treats an upper-case id as its lower-case form", async () => {
+    const unit = await createUnit(company, {
+      id: "ABCDEF00-0000-4000-8000-000000000001",
+      parentId: company.rootUnitId.toUpperCase(),
+    });
+
+    expect(unit).toMatchObject({ id: "abcdef00-0000-4000-8000-000000000001", parentId: company.rootUnitId });
+  });
+
   it("requires X-Organization-Id", async () => {
     const { authorization } = await company.officer.getHeaders();
 
@@ -41,6 +50,16 @@ describe("requests", () => {
       "strict-transport-security": "max-age=31536000; includeSubDomains",
       "x-content-type-options": "nosniff",
       "x-frame-options": "SAMEORIGIN",
+    });
+  });
+
+  it("limits how long a slow client can hold a connection", () => {
+    const { headersTimeout, timeout, requestTimeout } = company.server.app.server;
+
+    expect({ headersTimeout, timeout, requestTimeout }).toEqual({
+      headersTimeout: 60_000,
+      timeout: 300_000,
+      requestTimeout: 1_800_000,
     });
   });
 
