@@ -35,6 +35,12 @@ describe("sign-in", () => {
     expect(await failSignIns(server, 15)).toEqual({ 401: 10, 429: 5 });
   });
 
+  it("accepts fifteen simultaneous right passwords", async () => {
+    const { server } = await createCompany();
+
+    expect(await countStatuses(15, () => postLogin(server, EMAIL))).toEqual({ 200: 15 });
+  });
+
   it("refuses the right password after ten failures, whatever the case of the address", async () => {
     const { server } = await createCompany();
     await failSignIns(server, 10);

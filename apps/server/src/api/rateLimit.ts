@@ -23,3 +23,29 @@ export function createRateLimit(maxAttempts: number, windowSeconds: number): Rat
     },
   };
 }
+
+/**
+ * Returns a function that runs an attempt unless `key` has had `maxFailures` rejected ones; a success clears the count.
+ * The attempts of one key run in turn, so simultaneous guesses cannot exceed the limit and successes cannot reach it.
+ */
+export function createFailureLimit(
+  maxFailures: number,
+  windowSeconds: number,
+): <Result>(key: string, runAttempt: () => Promise<Result>) => Promise<Result> {
+  const rateLimit = createRateLimit(maxFailures, windowSeconds);
+  const lastAttemptByKey = new Map<string, Promise<unknown>>();
+  return (key, runAttempt) => {
+    const attempt = Promise.allSettled([lastAttemptByKey.get(key)]).then(async () => {
+      await rateLimit.countAttempt(key);
+      const result = await runAttempt();
+      await rateLimit.resetAttempts(key);
+      return result;
+    });
+    lastAttemptByKey.set(key, attempt);
+    return attempt.finally(() => {
+      if (lastAttemptByKey.get(key) === attempt) {
+        lastAttemptByKey.delete(key);
+      }
+    });
+  };
+}

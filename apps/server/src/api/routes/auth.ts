@@ -13,7 +13,7 @@ import { z } from "zod";
 import { runTransaction } from "../../core/transaction";
 import { changePassword, requestPasswordReset, setPassword } from "../../services/auth/passwords";
 import { endSession, refreshSession, signIn } from "../../services/auth/sessions";
-import { createRateLimit } from "../rateLimit";
+import { createFailureLimit, createRateLimit } from "../rateLimit";
 import type { ApiInstance } from "../types";
 
 const MAX_FAILED_PASSWORD_ATTEMPTS = 10;
@@ -27,16 +27,8 @@ const emptyResponse = { 200: z.object({}) };
 
 export function registerAuthRoutes(app: ApiInstance): void {
   const { dependencies } = app;
-  const passwordRateLimit = createRateLimit(MAX_FAILED_PASSWORD_ATTEMPTS, ATTEMPT_WINDOW_SECONDS);
+  const limitPasswordAttempts = createFailureLimit(MAX_FAILED_PASSWORD_ATTEMPTS, ATTEMPT_WINDOW_SECONDS);
   const resetRateLimit = createRateLimit(MAX_RESET_REQUESTS, ATTEMPT_WINDOW_SECONDS);
-
-  /** Counts the attempt before it runs, so that concurrent guesses cannot exceed the limit. A success clears the count. */
-  async function limitPasswordAttempts<Result>(key: string, checkPassword: () => Promise<Result>): Promise<Result> {
-    await passwordRateLimit.countAttempt(key);
-    const result = await checkPassword();
-    await passwordRateLimit.resetAttempts(key);
-    return result;
-  }
 
   app.post(
     "/auth/login",
