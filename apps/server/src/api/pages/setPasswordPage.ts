@@ -46,8 +46,8 @@ const STYLE = `
   input, button { box-sizing: border-box; width: 100%; min-height: 48px; border-radius: 10px; font-size: 16px; }
   input { margin-top: 4px; padding: 0 12px; border: 1px solid #64748b; }
   input[readonly] { border-color: #e2e8f0; background: #f8fafc; color: #475569; }
-  button { margin-top: 24px; border: 0; background: #1e3a5f; color: #fff; font-weight: 600; }
-  strong { overflow-wrap: anywhere; }
+  button { margin-top: 8px; border: 0; background: #1e3a5f; color: #fff; font-weight: 600; }
+  strong { overflow-wrap: anywhere; user-select: all; }
   [role="alert"] { color: #b91c1c; }`;
 
 function renderContent(language: Language, state: SetPasswordPageState): string {
@@ -60,11 +60,11 @@ function renderContent(language: Language, state: SetPasswordPageState): string 
   }
   const attributes = `type="password" autocomplete="new-password" required minlength="${MIN_PASSWORD_LENGTH}"`;
   return `<form method="post" action="set-password">
-    ${state.error ? `<p role="alert">${text[state.error]}</p>` : `<p>${text.invalidLength}</p>`}
     <input type="hidden" name="token" value="${escapeHtml(state.token)}">
     <label>${text.email}<input type="email" autocomplete="username" readonly value="${escapeHtml(state.email)}"></label>
     <label>${text.password}<input name="password" ${attributes}></label>
     <label>${text.confirmation}<input name="confirmation" ${attributes}></label>
+    ${state.error ? `<p role="alert">${text[state.error]}</p>` : `<p>${text.invalidLength}</p>`}
     <button>${text.submit}</button>
   </form>`;
 }
