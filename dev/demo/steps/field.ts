@@ -18,6 +18,8 @@ interface DemoSurvey {
   surveyor: DemoMemberKey;
   condition: Condition;
   notes: string;
+  /** The sample photo shows an extinguisher, so only their surveys have photos. */
+  photoNames?: string[];
 }
 
 const SURVEYS: DemoSurvey[] = [
@@ -29,18 +31,12 @@ const SURVEYS: DemoSurvey[] = [
     notes: "Tagliando delle 2.000 ore eseguito.",
   },
   {
-    daysAgo: 160,
-    code: "MG-SCA-001",
-    surveyor: "officer",
-    condition: "good",
-    notes: "Cartelli di portata presenti e leggibili.",
-  },
-  {
     daysAgo: 95,
-    code: "FO-EST-001",
-    surveyor: "operator",
-    condition: "fair",
-    notes: "Vernice scrostata alla base, nessuna corrosione.",
+    code: "CE-EST-003",
+    surveyor: "secondOperator",
+    condition: "good",
+    notes: "Riposizionato accanto all'uscita di sicurezza.",
+    photoNames: ["posizione.jpg"],
   },
   {
     daysAgo: 40,
@@ -48,6 +44,14 @@ const SURVEYS: DemoSurvey[] = [
     surveyor: "secondOperator",
     condition: "fair",
     notes: "Filtri da pulire, nessuna perdita visibile.",
+  },
+  {
+    daysAgo: 35,
+    code: "FO-EST-021",
+    surveyor: "operator",
+    condition: "fair",
+    notes: "Vernice scrostata alla base, nessuna corrosione.",
+    photoNames: ["base.jpg"],
   },
   {
     daysAgo: 12,
@@ -58,14 +62,18 @@ const SURVEYS: DemoSurvey[] = [
   },
   {
     daysAgo: 1,
-    code: "FO-ATT-001",
+    code: "FO-EST-021",
     surveyor: "operator",
     condition: "out_of_service",
-    notes: "Perdita d'olio dal cilindro di sollevamento. Chiave ritirata.",
+    notes: "Manometro in zona rossa, sigillo rotto. Da ricaricare.",
+    photoNames: ["insieme.jpg", "manometro.jpg"],
   },
 ];
 
-async function recordSurvey(demo: Demo, { code, surveyor, condition, notes }: DemoSurvey): Promise<void> {
+async function recordSurvey(
+  demo: Demo,
+  { code, surveyor, condition, notes, photoNames = [] }: DemoSurvey,
+): Promise<void> {
   const member = demo.members[surveyor];
   const surveys = await demo.runAs(member, (context) =>
     listRecords(context, "assets", { code }).map((asset) => {
@@ -74,8 +82,8 @@ async function recordSurvey(demo: Demo, { code, surveyor, condition, notes }: De
     }),
   );
   for (const survey of surveys) {
-    for (const subject of ["insieme", "dettaglio"]) {
-      await attachSampleFile(demo, member, { ownerType: "survey", ownerId: survey.id }, `${code}-${subject}.jpg`);
+    for (const fileName of photoNames) {
+      await attachSampleFile(demo, member, { ownerType: "survey", ownerId: survey.id }, fileName);
     }
   }
 }

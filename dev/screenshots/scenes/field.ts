@@ -36,9 +36,10 @@ export const fieldScenes: Record<string, Scene> = {
     await signIn(TEST_EMAIL_BY_ROLE.operator);
     await openDrawerEntry(t("navigation.assets"));
     await saveScreenshot("list");
-    await pressControl("FO-ATT-001");
+    await enterText(t("common.search"), "est-021");
+    await pressControl("FO-EST-021");
     await saveScreenshot("detail");
-    await pressControl("Tagliando delle 2.000 ore");
+    await pressControl("Vernice scrostata");
     await saveScreenshot("earlier-survey");
     await pressControl(t("common.back"));
     await setAirplaneMode(true);
@@ -89,7 +90,20 @@ export const fieldScenes: Record<string, Scene> = {
     await saveScreenshot("other-category");
     await pressControl(t("field.round.remainingCount", { count: 8 }));
     await saveScreenshot("remaining");
-    await pressControl("FO-EST-018");
+    await pressControl("FO-EST-021");
     await saveScreenshot("answer-without-scan");
+  },
+
+  async "field-round-finished"({ t, signIn, openDrawerEntry, pressControl, enterText, saveScreenshot }) {
+    await signIn(TEST_EMAIL_BY_ROLE.auditor);
+    await openDrawerEntry(t("navigation.activities"));
+    await pressControl(t("activities.view.done"));
+    await enterText(t("common.search"), "estintori");
+    await pressControl(new RegExp(`${t("values.status.done")}.*estintori`));
+    await saveScreenshot("activity");
+    await pressControl(t("field.round.view.recorded"));
+    await saveScreenshot("results");
+    await pressControl("-EST-001");
+    await saveScreenshot("result");
   },
 };

@@ -28,8 +28,12 @@ import {
 function RoundFields({ control }: { control: Control<SurveyFormValues, unknown, unknown> }): ReactElement {
   const { t } = useTranslation();
   const [items, result] = useWatch({ control, name: ["checklistOutcomes", "result"] });
-  const outcomeOptions = useStatusOptions(checklistOutcomeSchema.options);
   const resultOptions = useStatusOptions(inspectedResultSchema.options);
+  // The short label keeps an item's three outcomes on one line of a narrow phone.
+  const outcomeOptions = [
+    ...resultOptions,
+    { value: checklistOutcomeSchema.enum.not_applicable, label: t("field.survey.notApplicable") },
+  ];
   return (
     <>
       {items.length > 0 && (

@@ -1,4 +1,4 @@
-import { getAssetCategoryName, type Activity, type RoundEntry } from "@ottempera/domain";
+import { getAssetCategoryName, getImpliedCondition, type Activity, type RoundEntry } from "@ottempera/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -32,6 +32,12 @@ function InspectionSummary({
         <Notice
           tone="info"
           messages={[t("field.round.alreadyRecorded", { result: t(`values.status.${survey.result}`) })]}
+        />
+      )}
+      {getImpliedCondition(asset, "passed") !== asset.condition && (
+        <Notice
+          tone="warning"
+          messages={[t("field.round.conditionWillChange", { condition: t(`values.status.${asset.condition}`) })]}
         />
       )}
       {round.checklistItems.length > 0 && <SectionLabel title={t("field.round.itemsToCheck")} />}

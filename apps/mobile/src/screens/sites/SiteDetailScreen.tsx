@@ -45,7 +45,7 @@ function AssetSection({ site, categoryCounts }: SiteDetail): ReactElement {
   const language = useLanguage();
   const totalCount = categoryCounts.reduce((sum, { assetCount }) => sum + assetCount, 0);
   return (
-    <Section title={t("navigation.assets")} detail={t("field.site.assetCount", { count: totalCount })}>
+    <Section title={t("navigation.assets")} detail={String(totalCount)}>
       {categoryCounts.map(({ category, assetCount }) => (
         <ListRow
           key={category}

@@ -1,4 +1,4 @@
-import type { Activity, Asset, Attachment, Survey } from "@ottempera/domain";
+import type { Activity, Attachment, Survey } from "@ottempera/domain";
 import { and, eq } from "drizzle-orm";
 
 import { isInList } from "../../database/cache";

@@ -131,6 +131,18 @@ describe("a round of two assets", () => {
     expect((await fetchRecord(company, `/activities/${round.id}`)).status).toBe("done");
   });
 
+  it("holds a completion that misses an asset added before the first result, and stores its results", async () => {
+    await createServerAsset(company, { siteId: site.id, code: "EXT-003" });
+    await recordResult(assets[0]);
+    await recordResult(assets[1]);
+    await device.runCommand(completeActivity, round.id);
+
+    await device.synchronize();
+
+    expect(device.getState()).toMatchObject({ pendingCount: 1, attentionCount: 1 });
+    expect(await listResults()).toEqual(["passed", "passed", null]);
+  });
+
   it("reads a finished round's superseded results from the server", async () => {
     await recordResult(assets[0], "failed");
     await recordResult(assets[1]);
