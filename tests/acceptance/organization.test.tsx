@@ -89,6 +89,19 @@ it("offers the reassignment right after a deactivation", async () => {
   await waitForLatestEvent({ action: "reassign", diff: { assigneeId: { to: company.officer.id } } });
 });
 
+it("leads an officer from the Dashboard to the reassignment", async () => {
+  await createActivity(company);
+  await company.admin.delete(`/members/${company.operator.id}?version=1`);
+  await openAppAs(company, company.officer);
+
+  await pressControl("Deactivated, but still holds work");
+  await selectOption("New assignee", "Test admin");
+  await pressControl("Reassign");
+
+  await screen.findByText("Work reassigned");
+  await waitForLatestEvent({ actorId: company.officer.id, diff: { assigneeId: { to: company.admin.id } } });
+});
+
 it("sets an approver's limit", async () => {
   await openOrganization();
 

@@ -22,7 +22,7 @@ export function useOpenRecord(): (entityType: EntityType, id: string) => Promise
       case "member":
         return navigation.push("MemberDetail", { memberId: id });
       case "process_template":
-        return navigation.push("TemplateList");
+        return navigation.push("TemplateForm", { templateId: id });
       case "process":
         return navigation.push("ProcessDetail", { processId: id });
       case "activity":

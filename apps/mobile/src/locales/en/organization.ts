@@ -119,5 +119,6 @@ export const organization = {
       "Some activities are at {{siteName}}, which is outside the unit of {{name}}. Choose someone who can see it.",
     successor_cannot_decide: "Neither {{name}} nor anyone else is eligible to decide the request for “{{title}}”.",
     owner_change_while_pending: "“{{title}}” is awaiting approval, so its owner cannot change yet.",
+    successor_approved_process: "{{name}} approved “{{title}}”, so cannot become its owner. Choose someone else.",
   },
 };

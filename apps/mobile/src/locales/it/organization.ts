@@ -123,5 +123,7 @@ export const organization: typeof english = {
       "Alcune attività sono nella sede {{siteName}}, fuori dall'unità di {{name}}. Scegli una persona che possa vederla.",
     successor_cannot_decide: "Né {{name}} né altri possono decidere sulla richiesta per “{{title}}”.",
     owner_change_while_pending: "“{{title}}” è in approvazione: il responsabile non si può ancora cambiare.",
+    successor_approved_process:
+      "{{name}} ha approvato “{{title}}” e non può diventarne responsabile. Scegli un'altra persona.",
   },
 };

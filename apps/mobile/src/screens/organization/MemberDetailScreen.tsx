@@ -2,6 +2,7 @@ import { canSetApprovalLimit, hasPermission } from "@ottempera/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { MemberFooter, MemberMenu } from "./MemberActions";
 import { Page, QueryView } from "../../components/layout";
 import { Button, ListRow, Notice, Section, Text } from "../../components/ui";
 import { usePermission, useProfile } from "../../hooks/useAccount";
@@ -12,7 +13,6 @@ import { canHoldWork, countWork, hasWork, type WorkCounts } from "../../services
 import { findRecord, getRecord } from "../../services/records";
 import type { ScreenProps } from "../routeTypes";
 import { MemberCard } from "./MemberCard";
-import { MemberFooter, MemberMenu } from "./MemberActions";
 import { useLimitFormatter } from "./useLimitFormatter";
 import { describeWork } from "./workText";
 

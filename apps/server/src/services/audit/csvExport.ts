@@ -13,13 +13,12 @@ import {
   type Language,
 } from "@ottempera/domain";
 
+import { appendFileEvent } from "./fileEvents";
 import { createFormatContext } from "./formatContext";
 import { iterateFilteredEvents } from "./listing";
-import { appendAuditEvent } from "../../core/auditChain";
 import type { ReadContext, WriteContext } from "../../core/context";
 import { createCsvStream, type CsvRow } from "../../core/csv";
 import { getRecord } from "../../core/recordQueries";
-import { buildAuditDiff } from "../../core/recordWrites";
 
 /** Excel's limit is 32,767 characters; it reads the rest of a longer cell as further rows. */
 const MAX_CELL_LENGTH = 32_000;
@@ -66,11 +65,5 @@ export function createAuditCsvStream(context: ReadContext, filter: AuditFilter, 
 /** Records who exported the audit log, and with which filter. */
 export function recordAuditExport(context: WriteContext, filter: AuditFilter, fileName: string): void {
   const actorId = filter.actorId && getRecord(context, "members", filter.actorId).id;
-  appendAuditEvent(context, {
-    entityType: "organization",
-    entityId: context.organization.id,
-    entityLabel: fileName,
-    action: "export",
-    diff: buildAuditDiff({}, { ...filter, actorId, isSingleRecord: filter.entityId && true }),
-  });
+  appendFileEvent(context, "export", fileName, { ...filter, actorId, isSingleRecord: filter.entityId && true });
 }

@@ -108,6 +108,16 @@ it("refuses to take a pending process from an active owner", async () => {
   );
 });
 
+it("refuses to give an active owner's process to the member who approved it", async () => {
+  await submitPurchase();
+  const [request] = await listRecords("approvalRequests");
+  await company.approver.post(`/approval-requests/${request.id}/approve`, { version: request.version });
+
+  const response = await reassignWork(company.officer, { ownerId: company.approver.id });
+
+  expect(response.body.code).toBe("successor_approved_process");
+});
+
 it("takes a pending process from a deactivated owner", async () => {
   const owner = await company.addMember("officer");
   await submitPurchase({ ownerId: owner.id });

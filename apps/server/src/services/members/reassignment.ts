@@ -6,8 +6,10 @@ import {
   assertValidOwner,
   findAssignmentError,
   findOwnerError,
+  hasApprovedAny,
   UNFINISHED_ACTIVITY_STATUSES,
   type Member,
+  type Process,
   type ReassignWorkRequest,
 } from "@ottempera/domain";
 
@@ -51,16 +53,28 @@ function reassignNonConformities(context: WriteContext, member: Member, assignee
   }
 }
 
+/** Segregation of duties: an owner must not be able to hand a process over, approve it, and take it back. */
+function assertHandoverAllowed(context: WriteContext, process: Process, newOwner: Member): void {
+  const details = { name: newOwner.displayName, title: process.title };
+  if (process.status === "pending_approval") {
+    throw new ApiError("owner_change_while_pending", `processId=${process.id} has status=pending_approval`, details);
+  }
+  const requests = listRecords(context, "approvalRequests", { processId: process.id });
+  if (process.status === "active" && hasApprovedAny(requests, newOwner.id)) {
+    throw new ApiError(
+      "successor_approved_process",
+      `ownerId=${newOwner.id} approved processId=${process.id}`,
+      details,
+    );
+  }
+}
+
 function reassignProcesses(context: WriteContext, member: Member, owner: Member): void {
   assertValidOwner(owner);
+  const canRemainOwner = findOwnerError(member) === null;
   for (const process of listRecords(context, "processes", { ownerId: member.id })) {
-    // An owner who could hand over a pending process would become eligible to approve it.
-    if (process.status === "pending_approval" && findOwnerError(member) === null) {
-      throw new ApiError(
-        "owner_change_while_pending",
-        `processId=${process.id} is pending and ownerId=${member.id} can still own it`,
-        { title: process.title },
-      );
+    if (canRemainOwner) {
+      assertHandoverAllowed(context, process, owner);
     }
     updateRecord(context, "processes", process, { ownerId: owner.id }, { action: "reassign" });
   }

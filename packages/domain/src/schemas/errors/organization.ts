@@ -6,6 +6,7 @@ export const organizationErrorStatuses = {
   successor_is_same_member: 422,
   successor_cannot_see_site: 422,
   successor_cannot_decide: 422,
+  successor_approved_process: 422,
   owner_change_while_pending: 422,
   unit_too_deep: 422,
   unit_cycle: 422,
