@@ -19,14 +19,27 @@ export function createMemberClient({ http, tokenManager, orgId, onDeactivated }:
   const controller = new AbortController();
   const { signal } = controller;
 
+  const createClosedError = (): NetworkError => new NetworkError(`the client of orgId=${orgId} is closed`);
+
+  /** A token refresh is shared with other memberships and cannot be aborted, so closing must not wait for it. */
+  function rejectOnClose<Response>(response: Promise<Response>): Promise<Response> {
+    return new Promise((resolve, reject) => {
+      const rejectAsClosed = (): void => reject(createClosedError());
+      signal.addEventListener("abort", rejectAsClosed);
+      void response.then(resolve, reject).finally(() => signal.removeEventListener("abort", rejectAsClosed));
+    });
+  }
+
   async function authorizeRequest<Response>(
     sendRequest: (headers: Record<string, string>) => Promise<Response>,
   ): Promise<Response> {
     try {
-      return await tokenManager.authorizeRequest((accessToken) =>
-        signal.aborted
-          ? Promise.reject(new NetworkError(`the client of orgId=${orgId} is closed`))
-          : sendRequest({ Authorization: `Bearer ${accessToken}`, "X-Organization-Id": orgId }),
+      return await rejectOnClose(
+        tokenManager.authorizeRequest((accessToken) =>
+          signal.aborted
+            ? Promise.reject(createClosedError())
+            : sendRequest({ Authorization: `Bearer ${accessToken}`, "X-Organization-Id": orgId }),
+        ),
       );
     } catch (error) {
       if (hasErrorCode(error, "member_deactivated")) {

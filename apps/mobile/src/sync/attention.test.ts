@@ -1,6 +1,9 @@
+import { randomUUID } from "node:crypto";
+
 import { beforeEach, describe, expect, it } from "vitest";
 
 import { discardItem, retryItem } from "./attention";
+import { enqueueCreate, enqueueUpdate } from "./enqueue";
 import { createCompany } from "../../../../tests/support/company";
 import { createDevice } from "../../../../tests/support/device";
 import {
@@ -79,6 +82,17 @@ describe("an asset with a duplicate code", () => {
     });
   });
 
+  it("is not rejected again for a code that an edit behind it had set", async () => {
+    await resolveRejection(retryItem);
+    await device.runCommand(updateAsset, duplicateAsset, { code: "ext-002" });
+    await device.synchronize();
+
+    await device.runCommand(updateAsset, duplicateAsset, { code: "EXT-003" });
+    await device.synchronize();
+
+    expect(await describePendingChanges(device)).toEqual([]);
+  });
+
   it("names the survey and photo that a discard would remove", async () => {
     const items = await device.runQuery(listItemsToDiscard, (await findRejectedItem(device)).position);
 
@@ -148,6 +162,27 @@ describe("two edits on a version that someone else replaced", () => {
       version: 2,
     });
   });
+});
+
+it("stores a field that only an update accepts when the update corrects a rejected create", async () => {
+  device = await createDevice(company, company.admin);
+  const body = {
+    id: randomUUID(),
+    email: "new@example.com",
+    displayName: "New approver",
+    role: "approver",
+    unitId: company.rootUnitId,
+  };
+  const newRecord = { ...device.getState().profile.member, ...body };
+  const member = await device.runCommand(enqueueCreate, "members", { label: "", path: "/members", body, newRecord });
+  injectFaults(device, "POST /members", [{ type: "status", status: 422 }]);
+  await device.synchronize();
+
+  const update = { action: "update", label: "", path: `/members/${member.id}`, body: { approvalLimitCents: 500 } };
+  await device.runCommand(enqueueUpdate, "members", member, update);
+  await device.synchronize();
+
+  expect((await getServerRecord(company, "members", member.id)).approvalLimitCents).toBe(500);
 });
 
 it("conflicts on the version that a form was opened on, although a pull brought a newer one", async () => {

@@ -90,19 +90,22 @@ export async function enqueueUpdate<Name extends CollectionName>(
   context: OutboxContext,
   collection: Name,
   record: RecordByCollection[Name],
-  { action, body = {}, changedFields = {}, sideEffects = [], ...request }: UpdateOptions<Name>,
+  { action, label, path, body = {}, changedFields = {}, sideEffects = [] }: UpdateOptions<Name>,
 ): Promise<void> {
   const archiveFields = action === "archive" ? { archivedAt: context.now.toISOString() } : {};
   const change = { collection, baseRecord: record, changedFields: { ...changedFields, ...archiveFields } };
-  const edit = { action, recordId: record.id, body, localChanges: [change, ...sideEffects] };
+  const localChanges = [change, ...sideEffects];
   const isEmptyUpdate = action === "update" && Object.keys(body).length === 0;
-  if (isEmptyUpdate || (await correctRejectedItem(context, edit))) {
+  const edit = isEmptyUpdate
+    ? null
+    : await correctRejectedItem(context, { action, recordId: record.id, path, body, localChanges });
+  if (!edit) {
     return;
   }
   const methodByAction: Partial<Record<typeof action, OutboxItem["method"]>> = { update: "PATCH", archive: "DELETE" };
   await enqueueRequest(context, {
-    ...request,
     ...edit,
+    label,
     method: methodByAction[action] ?? "POST",
     collection,
     version: await resolveVersion(context.database, record.id, record.version),

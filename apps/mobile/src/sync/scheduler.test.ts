@@ -3,7 +3,7 @@ import { afterEach, beforeEach, expect, it, vi } from "vitest";
 import { startSyncScheduler } from "./scheduler";
 import { createCompany } from "../../../../tests/support/company";
 import { createDevice } from "../../../../tests/support/device";
-import { injectFaults, UNREACHABLE } from "../../../../tests/support/sync";
+import { delayResponse, injectFaults, UNREACHABLE } from "../../../../tests/support/sync";
 import { createSite } from "../services/sites/commands";
 
 let device;
@@ -73,4 +73,16 @@ it("sends nothing without a network, and syncs on reconnection", async () => {
   await waitForSyncEnd();
 
   expect(device.getState()).toMatchObject({ isOffline: false, pendingCount: 0 });
+});
+
+it("stays offline when a sync succeeds after the network was lost", async () => {
+  const { isRequested, releaseResponse } = delayResponse(device, "GET /sync");
+  vi.advanceTimersToNextTimer();
+  await isRequested;
+
+  device.setAirplaneMode(true);
+  releaseResponse();
+  await waitForSyncEnd();
+
+  expect(device.getState().isOffline).toBe(true);
 });

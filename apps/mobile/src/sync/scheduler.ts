@@ -25,6 +25,10 @@ export function startSyncScheduler(account: Account): () => void {
     if (isConnected) {
       await synchronizeAccount(account);
     }
+    // Checked last, because a sync that outlives the connection ends by reporting the device online.
+    if (!isConnected) {
+      account.store.setState({ isOffline: true });
+    }
     failureCount = isConnected && account.store.getState().syncError ? failureCount + 1 : 0;
     scheduleSync(
       failureCount === 0
@@ -41,9 +45,6 @@ export function startSyncScheduler(account: Account): () => void {
   // The adapter reports the current state at once, which starts the first sync.
   const unsubscribeFromNetwork = account.adapters.network.subscribeToConnection((hasNetwork) => {
     isConnected = hasNetwork;
-    if (!hasNetwork) {
-      account.store.setState({ isOffline: true });
-    }
     void runScheduledSync();
   });
 

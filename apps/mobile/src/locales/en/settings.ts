@@ -3,7 +3,7 @@ export const settings = {
     title: "Sync",
     status: {
       synced: "Up to date",
-      pending: "Some changes have not been sent",
+      pending: "Changes not sent yet",
       offline: "No connection to the server",
       failed: "The last sync failed",
     },
@@ -14,7 +14,7 @@ export const settings = {
   },
   reminders: {
     title: "Reminders",
-    hint: "A notification at 8:00 for the activities assigned to you.",
+    hint: "A notification at 8:00 for your activities.",
     beforeDueDate: "3 days before the due date",
     onDueDate: "On the due date",
     denied: "Notifications are off for this app, so reminders appear only on the Dashboard.",
@@ -84,7 +84,7 @@ export const settings = {
     noDifferences: "The server already has the values of your draft.",
     serverValue: "On the server",
     draftValue: "Your draft",
-    keptChanges: "Their other changes, which stay",
+    keptChanges: "Other changes, which are kept",
     reapply: "Reapply",
   },
 };

@@ -5,7 +5,7 @@ export const settings: typeof english = {
     title: "Sincronizzazione",
     status: {
       synced: "Tutto aggiornato",
-      pending: "Alcune modifiche non sono state inviate",
+      pending: "Modifiche non ancora inviate",
       offline: "Nessuna connessione al server",
       failed: "L'ultima sincronizzazione non è riuscita",
     },
@@ -16,7 +16,7 @@ export const settings: typeof english = {
   },
   reminders: {
     title: "Promemoria",
-    hint: "Una notifica alle 8:00 per le attività assegnate a te.",
+    hint: "Una notifica alle 8:00 per le tue attività.",
     beforeDueDate: "3 giorni prima della scadenza",
     onDueDate: "Il giorno della scadenza",
     denied: "Le notifiche di questa app sono disattivate: i promemoria compaiono solo nel Cruscotto.",
@@ -86,7 +86,7 @@ export const settings: typeof english = {
     noDifferences: "Il server ha già i valori della tua bozza.",
     serverValue: "Sul server",
     draftValue: "La tua bozza",
-    keptChanges: "Le altre loro modifiche, che restano",
+    keptChanges: "Altre modifiche, che restano",
     reapply: "Riapplica",
   },
 };

@@ -109,6 +109,18 @@ describe("sign-out", () => {
     expect((await company.officer.pullChanges()).records.attachments).toMatchObject([{ fileName: "a.jpg" }]);
   });
 
+  it("does not wait for a token refresh that is in flight", async () => {
+    company.server.clock.advanceMinutes(16);
+    vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
+    const { isRequested } = delayResponse(device, "POST /auth/refresh");
+    void device.synchronize();
+    await isRequested;
+
+    await device.signOut();
+
+    expect((await device.getSessionState()).session).toBeNull();
+  });
+
   it("during a request leaves the next user nothing of the first to see or send", async () => {
     await recordSurvey(device, asset);
     await device.runCommand(createSite, { name: "Depot" });
