@@ -55,6 +55,7 @@ it("changes the time zone by searching for a city", async () => {
   await pressControl("America/New York");
   await pressControl("Save");
 
+  expect(await screen.findByText(/America\/New_York/)).toBeOnTheScreen();
   await waitForLatestEvent({ diff: { timeZone: { from: "Europe/Rome", to: "America/New_York" } } });
 });
 
@@ -110,5 +111,6 @@ it("sets an approver's limit", async () => {
   await enterText("Limit in euros", "2500.50");
   await pressControl("Save");
 
+  expect(await screen.findByRole("button", { name: /€2,500\.50/ })).toBeOnTheScreen();
   await waitForLatestEvent({ entityId: company.approver.id, diff: { approvalLimitCents: { from: 0, to: 250_050 } } });
 });
