@@ -1,6 +1,7 @@
 import type { CalendarDate, Language, Member, Organization } from "@ottempera/domain";
 
 import type { DigestActivity, DigestSection, DigestWork } from "./work";
+import { formatNumericDate } from "../mail/numericDate";
 import type { LocalizedMail } from "../mail/queue";
 
 export interface Digest extends DigestWork {
@@ -31,13 +32,8 @@ const TEXT_BY_LANGUAGE = {
   },
 };
 
-/** `DD/MM/YYYY`, as in both Italian and British English. */
-function formatDate(date: CalendarDate): string {
-  return date.split("-").reverse().join("/");
-}
-
 function formatActivity({ dueDate, title, subjectName, siteName }: DigestActivity): string {
-  return [formatDate(dueDate), title, subjectName, siteName].filter(Boolean).join(" · ");
+  return [formatNumericDate(dueDate), title, subjectName, siteName].filter(Boolean).join(" · ");
 }
 
 export function buildDigestMail(
@@ -65,7 +61,7 @@ export function buildDigestMail(
     }
 
     return {
-      subject: `${text.subject} · ${organization.name} · ${formatDate(today)}`,
+      subject: `${text.subject} · ${organization.name} · ${formatNumericDate(today)}`,
       paragraphs: [
         `${text.greeting} ${member.displayName},`,
         ...formatSection(text.overdue, digest.overdue, formatActivity),

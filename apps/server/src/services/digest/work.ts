@@ -59,7 +59,8 @@ const getPageStatement = cacheStatement((database) =>
     .where(
       and(
         eq(activities.orgId, sql.placeholder("orgId")),
-        eq(activities.status, sql.placeholder("status")),
+        // Without `unlikely` the planner takes the due date index, and one page can scan every activity.
+        sql`unlikely(${activities.status} = ${sql.placeholder("status")})`,
         sql`(${activities.dueDate}, ${activities.id}) > (${sql.placeholder("afterDueDate")}, ${sql.placeholder("afterId")})`,
         lte(activities.dueDate, sql.placeholder("lastDueDate")),
         getEnabledModuleCondition("processes"),
