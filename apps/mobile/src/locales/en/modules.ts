@@ -172,12 +172,13 @@ export const modules = {
     record: "Record a new document",
     missingHint: "Nothing is on record yet. Completing the next activity records the date and the document.",
     declaredHint: "The date was entered at adoption. No document is on record until the first renewal.",
+    calculatedHint: "The validity is counted from the day it was recorded. Check it against the document.",
     noMedicalDetail: "Keep only dates and certificates here: no diagnosis, test result or other medical detail.",
     ended: "This certificate is no longer tracked",
   },
   standards: {
     clause: "Clause {{clause}}",
-    covered: "Listed clauses with an active process: {{coveredCount}} of {{clauseCount}}",
+    covered: "Clauses with a process: {{coveredCount}} of {{clauseCount}}",
     scope:
       "The list has the clauses that your modules and processes name, not the whole standard. Rates cover the last 6 months.",
     unverified: "The ISO clause numbers are unverified.",

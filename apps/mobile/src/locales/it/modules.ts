@@ -174,12 +174,13 @@ export const modules: typeof english = {
     record: "Registra un nuovo documento",
     missingHint: "Non risulta ancora nulla. Il completamento della prossima attività registra la data e il documento.",
     declaredHint: "La data è stata dichiarata all'adozione. Fino al primo rinnovo non risulta alcun documento.",
+    calculatedHint: "La validità è calcolata dal giorno della registrazione. Confrontala con il documento.",
     noMedicalDetail: "Conserva qui solo date e attestati: nessuna diagnosi, referto o altro dato sanitario.",
     ended: "Questo attestato non è più monitorato",
   },
   standards: {
     clause: "Punto {{clause}}",
-    covered: "Punti elencati con un processo attivo: {{coveredCount}} su {{clauseCount}}",
+    covered: "Punti con un processo: {{coveredCount}} su {{clauseCount}}",
     scope:
       "L'elenco riporta i punti richiamati da moduli e processi, non l'intera norma. Le percentuali coprono gli ultimi 6 mesi.",
     unverified: "I numeri dei punti ISO non sono verificati.",

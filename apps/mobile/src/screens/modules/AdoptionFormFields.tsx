@@ -41,7 +41,9 @@ export function SubjectsField({ form, detail }: { form: AdoptionForm; detail: Ob
     label: name,
     description: subjectType === "asset" ? t("modules.assetCount", { count: assetCount }) : undefined,
   }));
-  return <SelectField {...fieldProps} isMultiple source={subjectType === "unit" ? unitOptions : siteOptions} />;
+  return (
+    <SelectField {...fieldProps} isMultiple isNullable source={subjectType === "unit" ? unitOptions : siteOptions} />
+  );
 }
 
 interface ScheduleFieldsProps {

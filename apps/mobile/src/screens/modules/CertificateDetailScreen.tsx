@@ -100,6 +100,11 @@ function CertificateDetailView({
           value={obligation.legalReference}
           onPress={() => navigation.navigate("ObligationDetail", { obligationKey: obligation.key })}
         />
+        {certificate?.completion && obligation.recurrenceAnchor !== "document_expiry" && (
+          <Text variant="small" color="textSecondary">
+            {t("modules.certificates.calculatedHint")}
+          </Text>
+        )}
       </Section>
       {certificate?.completion && <DocumentSection activityId={certificate.completion.activityId} />}
       {obligation.subjectType === "person" && (

@@ -26,8 +26,8 @@ export interface AdoptionFormValues {
   dateType: AdoptionDateType;
   /** Null until a date is chosen. */
   date: CalendarDate | null;
-  /** Site ids, unit names, or a text with one name on each line. */
-  subjects: string[] | string;
+  /** Site ids, unit names, or a text with one name on each line. Null after the selection is cleared. */
+  subjects: string[] | string | null;
 }
 
 function parseNames(text: string): string[] {

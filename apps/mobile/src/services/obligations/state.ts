@@ -9,16 +9,30 @@ import {
   type ObligationStatus,
   type Recurrence,
 } from "@ottempera/domain";
-import { and, count, eq, isNull, sql } from "drizzle-orm";
+import { and, count, eq, isNull, or, sql, type SQL } from "drizzle-orm";
 
 import { isInList } from "../../database/cache";
-import { activities, assets, processes } from "../../database/schema";
+import { activities, assets, processes, serverCopies } from "../../database/schema";
 import type { QueryContext } from "../context";
 import { listRecords } from "../records";
 
+const isUnfinished = eq(activities.isFinished, false);
+const isUnsentCompletion = and(
+  sql`${activities.id} in (select ${serverCopies.recordId} from ${serverCopies})`,
+  eq(activities.status, "done"),
+  sql`${activities.record} ->> 'receivedAt' is null`,
+);
+
 /** Matches the current occurrence of each series. An unsent completion is current until the server creates the next. */
-export const isCurrentOccurrence = sql`(not ${activities.isFinished}
-  or (${activities.status} = 'done' and ${activities.record} ->> 'receivedAt' is null))`;
+export const isCurrentOccurrence = or(isUnfinished, isUnsentCompletion);
+
+/** As `isCurrentOccurrence`, in one process. The unary plus makes the second branch start from the few changed ids. */
+function matchCurrentOccurrences(processId: string): SQL | undefined {
+  return or(
+    and(eq(activities.processId, processId), isUnfinished),
+    and(sql`+${activities.processId} = ${processId}`, isUnsentCompletion),
+  );
+}
 
 export interface SiteInventory {
   siteId: string;
@@ -51,7 +65,7 @@ export async function getObligationState(context: QueryContext, obligation: Obli
       recurrence: sql<Recurrence>`${activities.record} ->> 'recurrence'`,
     })
     .from(activities)
-    .where(and(eq(activities.processId, process.id), isCurrentOccurrence));
+    .where(matchCurrentOccurrences(process.id));
   const coveredSubjects = rows.filter((activity) => isObligationOccurrence(obligation, activity));
   return { obligation, process, exclusion, coveredSubjects };
 }

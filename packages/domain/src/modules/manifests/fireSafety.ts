@@ -122,17 +122,17 @@ export const fireSafetyModule = defineModule({
       intervalVariants: [
         {
           intervalMonths: 36,
-          appliesWhen: { it: "Polvere, prodotto prima del 25/07/2024", en: "Powder, made before 2024-07-25" },
+          appliesWhen: { it: "Polvere, prodotto prima del 25/07/2024", en: "Powder, made before 25 July 2024" },
         },
         {
           intervalMonths: 60,
-          appliesWhen: { it: "Polvere dal 25/07/2024, oppure CO2", en: "Powder from 2024-07-25, or CO2" },
+          appliesWhen: { it: "Polvere dal 25/07/2024, oppure CO2", en: "Powder from 25 July 2024, or CO2" },
         },
         {
           intervalMonths: 24,
           appliesWhen: {
-            it: "Base d'acqua o schiuma: intervallo più breve; 48 o 60 secondo il tipo",
-            en: "Water or foam: shortest interval; 48 or 60 by type",
+            it: "Base d'acqua o schiuma: intervallo più breve; 48 o 60 mesi secondo il tipo",
+            en: "Water or foam: shortest interval; 48 or 60 months by type",
           },
         },
         { intervalMonths: 72, appliesWhen: { it: "Idrocarburi alogenati", en: "Halocarbon" } },

@@ -1,5 +1,5 @@
-import { ApiError, type ObligationExclusion } from "../../schemas";
 import type { AdoptionState } from "./adoption";
+import { ApiError, type ObligationExclusion } from "../../schemas";
 
 export type ObligationStatus = "adopted" | "excluded" | "undecided";
 
