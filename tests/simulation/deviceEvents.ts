@@ -20,7 +20,7 @@ async function interruptSync({ device, variant }, callback) {
   device.transport.setFaultSelector(null);
 }
 
-async function resolveRejections({ device, ledger }) {
+export async function resolveRejections({ device, ledger }) {
   for (const { position, rejection } of await ledger.listAttentionItems()) {
     const conflict = rejection && (await device.runQuery(findConflict, position));
     if (conflict) {

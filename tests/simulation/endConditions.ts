@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 
 import { COLLECTION_NAMES } from "@ottempera/domain";
 
+import { resolveRejections } from "./deviceEvents";
 import { isInItems } from "./ledger";
 import { getCacheTable } from "../../apps/mobile/src/database/cache";
 import { discardItem } from "../../apps/mobile/src/sync/attention";
@@ -31,6 +32,13 @@ async function assertChangesAccountedFor({ company, ledgers }) {
         `change is not accounted for exactly once: ${state}`,
       );
     }
+  }
+}
+
+async function resendRejections({ devices, ledgers }) {
+  for (const [deviceIndex, device] of devices.entries()) {
+    await resolveRejections({ device, ledger: ledgers[deviceIndex] });
+    await device.synchronize();
   }
 }
 
@@ -64,6 +72,8 @@ async function assertAuditChainValid({ company }) {
 
 export async function assertEndConditions(environment) {
   await synchronizeDevices(environment);
+  await assertChangesAccountedFor(environment);
+  await resendRejections(environment);
   await assertChangesAccountedFor(environment);
   // A cache shows the user's draft until they resolve it, so it can equal the server's view only afterwards.
   await discardRejections(environment);

@@ -14,7 +14,7 @@ import {
 } from "../support/records";
 
 export const DEVICE_COUNT = 3;
-export const START_TIME = "2027-01-30T09:00:00Z";
+export const START_TIME = "2027-01-31T09:00:00Z";
 export const OPTIONAL_MODULE_KEY = "environment";
 
 /** Each device answers the item at its own index, so every answer must survive. */
@@ -22,12 +22,16 @@ export function buildChecklist() {
   return Array.from({ length: DEVICE_COUNT }, () => buildChecklistItem());
 }
 
-/** Creates an organization on `server`, with an officer and two operators whose scopes overlap, each on a device. */
+/** Creates an organization on `server`, with two officers and an operator of a sub-unit, each on a device. */
 export async function createEnvironment(server) {
   server.clock.setTime(START_TIME);
   const company = await createCompany({ server, emailDomain: `${randomUUID()}.example.com` });
   const unitIds = [company.rootUnitId, (await createUnit(company)).id];
-  const members = [company.officer, company.operator, await company.addMember("operator", { unitId: unitIds[1] })];
+  const members = [
+    company.officer,
+    await company.addMember("officer"),
+    await company.addMember("operator", { unitId: unitIds[1] }),
+  ];
   for (const [index, unitId] of unitIds.entries()) {
     const site = await createSite(company, { unitId, name: `Site ${index}` });
     await createAsset(company, { siteId: site.id, code: `EXT-${index}` });
@@ -36,12 +40,12 @@ export async function createEnvironment(server) {
   await switchModule(company, OPTIONAL_MODULE_KEY, true);
   const { id: processId } = await createProcess(company, { title: "Emissions", moduleKey: OPTIONAL_MODULE_KEY });
   const activityFields = [
-    { title: "Recurring", dueDate: "2027-01-30", recurrence: "monthly", processId },
+    { title: "Recurring", dueDate: "2027-01-31", recurrence: "monthly", processId },
     // Once it is finished, retention removes it at the start of February.
-    { title: "Old", dueDate: "2025-12-15", assigneeId: members[2].id },
+    { title: "Old", dueDate: "2025-12-15" },
   ];
   for (const fields of activityFields) {
-    await createActivity(company, { ...fields, checklistItems: buildChecklist() });
+    await createActivity(company, { ...fields, assigneeId: members[2].id, checklistItems: buildChecklist() });
   }
 
   const devices = await Promise.all(members.map((member) => createDevice(company, member)));

@@ -3,9 +3,9 @@ import type { BaseRecord } from "@ottempera/domain";
 
 import { collectItemsToDiscard, collectLinkedItems, collectRecordEdits } from "./dependencies";
 import type { OutboxContext } from "./enqueue";
-import { deleteItems, requeueItems } from "./outboxWrites";
 import { rebaseEdits } from "./merge";
 import { listUnsentItems } from "./outboxQueries";
+import { deleteItems, requeueItems } from "./outboxWrites";
 
 export async function discardItem({ database }: OutboxContext, position: number): Promise<void> {
   await deleteItems(database, collectItemsToDiscard(await listUnsentItems(database), position));

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it, vi } from "vitest";
 
+import { pullChanges } from "./pull";
 import { pullStateSetting } from "./pullState";
 import { createCompany } from "../../../../tests/support/company";
 import { createDevice } from "../../../../tests/support/device";
@@ -16,7 +17,6 @@ import {
 import { sites } from "../database/schema";
 import { completeActivity } from "../services/activities/commands";
 import { getRecord, listRecords } from "../services/records";
-import { pullChanges } from "./pull";
 
 let company;
 let asset;

@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
 
 import { listUnsentItems } from "./outboxQueries";
+import { pullChanges } from "./pull";
 import { createCompany } from "../../../../tests/support/company";
 import { createDevice } from "../../../../tests/support/device";
 import { buildChecklistItem, createActivity, createAsset } from "../../../../tests/support/records";
@@ -19,7 +20,6 @@ import migrations from "../database/migrations.json";
 import { answerChecklistItem, completeActivity, updateActivity } from "../services/activities/commands";
 import { getRecord } from "../services/records";
 import { createSite, updateSite } from "../services/sites/commands";
-import { pullChanges } from "./pull";
 
 let company;
 let asset;
