@@ -119,6 +119,8 @@ export const assets = sqliteTable(
   (table) => [
     index("assets_code").on(table.normalizedCode),
     index("assets_site").on(table.siteId, table.normalizedCode),
+    index("assets_category").on(table.category, table.archivedAt),
+    index("assets_site_category").on(table.siteId, table.category, table.archivedAt),
   ],
 );
 
