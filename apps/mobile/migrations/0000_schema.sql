@@ -53,6 +53,8 @@ CREATE TABLE `assets` (
 --> statement-breakpoint
 CREATE INDEX `assets_code` ON `assets` (`normalized_code`);--> statement-breakpoint
 CREATE INDEX `assets_site` ON `assets` (`site_id`,`normalized_code`);--> statement-breakpoint
+CREATE INDEX `assets_category` ON `assets` (`category`,`archived_at`);--> statement-breakpoint
+CREATE INDEX `assets_site_category` ON `assets` (`site_id`,`category`,`archived_at`);--> statement-breakpoint
 CREATE TABLE `attachments` (
 	`owner_id` text GENERATED ALWAYS AS (record ->> 'ownerId') STORED,
 	`id` text PRIMARY KEY NOT NULL,
