@@ -1,4 +1,5 @@
-import { configure } from "@testing-library/react-native";
+import { notifyManager } from "@tanstack/react-query";
+import { act, configure } from "@testing-library/react-native";
 import { Platform, ReactNativeVersion } from "react-native";
 
 // The mocks that these native libraries ship for Jest.
@@ -8,6 +9,9 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"));
+
+// Query results arrive on a timer, which can fire between two steps of a test.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 // The timeout bounds a failing wait; a passing one returns as soon as its condition holds.
 configure({ asyncUtilTimeout: 20_000 });

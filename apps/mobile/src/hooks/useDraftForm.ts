@@ -77,6 +77,12 @@ export function useDraftForm<Input extends FieldValues, Output, Base, Result>(
     isSavedRef.current ? navigation.dispatch(data.action) : void confirmLeaving(data.action),
   );
 
+  // Edits that were undone by hand leave a draft behind, although there is nothing to confirm.
+  const deleteUnchangedDraft = useEffectEvent(
+    () => form.formState.isDirty || deleteDraft(createContext(account), location),
+  );
+  useEffect(() => navigation.addListener("beforeRemove", () => void deleteUnchangedDraft()), [navigation]);
+
   const saveAction = useAsyncAction(async (values: Output) => {
     if (isSavedRef.current) {
       return;

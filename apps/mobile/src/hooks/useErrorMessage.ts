@@ -10,7 +10,7 @@ export function useErrorMessage(): (error: unknown) => string {
   return useCallback(
     (error) => {
       if (error instanceof ApiError) {
-        return t(`errors.${error.code}`, { replace: error.details });
+        return t(`errors.${error.code}`, { count: error.details?.count as number | undefined, replace: error.details });
       }
       if (error instanceof NetworkError) {
         return t("errors.network");

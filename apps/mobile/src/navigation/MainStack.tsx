@@ -10,7 +10,7 @@ import { Column } from "../components/ui";
 const Stack = createNativeStackNavigator<RouteParams>();
 
 /** The screens that resolve rejected changes need no banner that leads to them. */
-const ATTENTION_ROUTE_NAMES: string[] = ["PendingChanges", "Conflict"];
+const ATTENTION_ROUTE_NAMES: string[] = ["PendingChanges", "PendingChange", "Conflict"];
 
 /** One stack holds every screen, so any record can link to any other and Back retraces the path. */
 export function MainStack(): ReactElement {

@@ -1,5 +1,5 @@
-import { useEffect, useRef, type ReactElement } from "react";
-import { useController, type FieldValues } from "react-hook-form";
+import type { ReactElement } from "react";
+import { useController, useFieldArray, type Control, type FieldValues } from "react-hook-form";
 
 import type { StoredFile } from "../../adapters/files";
 import type { FileSource } from "../../hooks/useFilePicker";
@@ -18,11 +18,8 @@ export function FilesField<Values extends FieldValues>({
 }: FieldProps<Values> & { sources: FileSource[] }): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const files: StoredFile[] = field.value ?? [];
-  // Photos that are recovered at start arrive after the draft's files were restored.
-  const filesRef = useRef(files);
-  useEffect(() => {
-    filesRef.current = files;
-  });
+  // `append` reads the form's current value. Photos recovered at start can arrive before a restored draft has rendered.
+  const { append } = useFieldArray({ control: control as Control, name });
   const listedFiles = files.map((file) => ({
     ...file,
     key: file.relativeName,
@@ -36,7 +33,7 @@ export function FilesField<Values extends FieldValues>({
         <FilePickerButtons
           sources={sources}
           fileCount={files.length}
-          onStored={(newFiles) => field.onChange([...filesRef.current, ...newFiles])}
+          onStored={(newFiles) => append(newFiles, { shouldFocus: false })}
         />
       </Column>
     </FieldFrame>
