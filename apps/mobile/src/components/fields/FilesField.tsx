@@ -19,7 +19,7 @@ export function FilesField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   const files: StoredFile[] = field.value ?? [];
   // `append` reads the form's current value. Photos recovered at start can arrive before a restored draft has rendered.
-  const { append } = useFieldArray({ control: control as Control, name });
+  const { append } = useFieldArray<FieldValues>({ control: control as Control, name });
   const listedFiles = files.map((file) => ({
     ...file,
     key: file.relativeName,
