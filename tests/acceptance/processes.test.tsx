@@ -110,3 +110,15 @@ it("saves a template with its steps in the chosen order and a default activity",
     },
   ]);
 });
+
+it("shows an auditor a template without edit controls", async () => {
+  await createTemplate(company, { title: "Purchase" });
+  await openAppAs(company, company.auditor);
+  await openDrawerEntry("Audit log");
+  await selectOption(/“Purchase”/, "Open the record");
+
+  await pressControl("Purchase");
+
+  expect(await screen.findByText("1. Budget check")).toBeVisible();
+  expect(screen.queryByLabelText("Save")).toBeNull();
+});

@@ -10,7 +10,7 @@ import {
   versionedRequestSchema,
 } from "./common";
 
-export const approvalStatusSchema = z.enum(["pending", "approved", "rejected", "withdrawn"]);
+const approvalStatusSchema = z.enum(["pending", "approved", "rejected", "withdrawn"]);
 export type ApprovalStatus = z.infer<typeof approvalStatusSchema>;
 
 /** `stepTitle`, `amountCents` and `counterparty` are the values at submission; the process can change later. */

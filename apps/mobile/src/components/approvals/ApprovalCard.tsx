@@ -14,7 +14,7 @@ interface ApprovalCardProps {
 }
 
 export function ApprovalCard({
-  summary: { request, process, requesterName, needsReassignment },
+  summary: { request, process, requesterName, submittedAt, needsReassignment },
   isHeader = false,
 }: ApprovalCardProps): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ export function ApprovalCard({
         { icon: "approval", text: request.stepTitle },
         { icon: "payments", text: request.amountCents === null ? null : formatMoney(request.amountCents) },
         { icon: "person-outline", text: requesterName },
-        { icon: "schedule", text: formatDateTime(request.createdAt) },
+        { icon: "schedule", text: formatDateTime(submittedAt) },
       ]}
       onPress={() => navigation.navigate("ApprovalDetail", { requestId: request.id })}
     />

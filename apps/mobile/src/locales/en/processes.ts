@@ -14,6 +14,7 @@ export const processes = {
   module: "Module",
   description: "Description",
   riskLevel: "Risk level",
+  riskOption: { low: "Low", medium: "Medium", high: "High" },
   legalReference: "Legal reference",
   obligation: "Obligation",
   template: "Template",

@@ -16,6 +16,7 @@ export const processes: typeof english = {
   module: "Modulo",
   description: "Descrizione",
   riskLevel: "Livello di rischio",
+  riskOption: { low: "Basso", medium: "Medio", high: "Alto" },
   legalReference: "Riferimento normativo",
   obligation: "Adempimento",
   template: "Schema",
@@ -54,7 +55,7 @@ export const processes: typeof english = {
     defaultHint:
       "Un'autorizzazione va sempre approvata. Se manca una fase di approvazione, ne viene aggiunta una per il ruolo Approvatore.",
     noApproval: "Senza approvazione",
-    byRole: "Approva il ruolo: {{role}}",
+    byRole: "Ruolo che approva: {{role}}",
     byName: "Approva {{name}}",
   },
   activities: {

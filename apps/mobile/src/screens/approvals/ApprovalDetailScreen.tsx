@@ -1,4 +1,3 @@
-import { isApprovalStep } from "@ottempera/domain";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -61,8 +60,8 @@ function ApprovalDetailView({ detail }: { detail: ApprovalDetail }): ReactElemen
         <>
           <ProtocolSection process={process} />
           <StepList
-            title={t("approvals.chain")}
-            steps={process.steps.filter(isApprovalStep)}
+            title={t("processes.steps.title")}
+            steps={process.steps}
             requests={detail.submissionRequests}
             nameById={nameById}
           />

@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { ApprovalCard } from "../../components/approvals/ApprovalCard";
 import { OfflineNotice } from "../../components/approvals/OfflineNotice";
 import { HeaderMenu, ListPage } from "../../components/layout";
-import { Card, Chip, ChipRow, ListRow } from "../../components/ui";
+import { Card, Chip, ChipRow, ListRow, Notice } from "../../components/ui";
 import { usePermission, useProfile } from "../../hooks/useAccount";
 import { useFilter } from "../../hooks/useFilter";
-import { usePagedCacheQuery } from "../../hooks/useQueries";
-import { listApprovals, type ApprovalView } from "../../services/approvals/list";
+import { useCacheQuery, usePagedCacheQuery } from "../../hooks/useQueries";
+import { countRequestsToReassign, listApprovals, type ApprovalView } from "../../services/approvals/list";
 import type { ScreenProps } from "../routeTypes";
 
 const VIEWS: { name: ApprovalView; permission: Permission }[] = [
@@ -19,10 +19,24 @@ const VIEWS: { name: ApprovalView; permission: Permission }[] = [
   { name: "reassign_needed", permission: "work.reassign" },
 ];
 
+/** A request without an approver is in nobody's inbox, so the inbox of those who can reassign it points to it. */
+function ReassignmentNotice({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { data: count } = useCacheQuery(["countRequestsToReassign"], countRequestsToReassign);
+  return (
+    <Notice
+      tone="warning"
+      messages={count ? [t("approvals.reassignmentCount", { count })] : []}
+      action={{ label: t("common.seeAll"), onPress }}
+    />
+  );
+}
+
 export function ApprovalListScreen({ navigation }: ScreenProps<"ApprovalList">): ReactElement {
   const { t } = useTranslation();
   const { member } = useProfile();
   const defaultView = usePermission("approvals.decide") ? "inbox" : "all";
+  const canReassign = usePermission("work.reassign");
   const [view, setView] = useState<ApprovalView>(defaultView);
   const { filter, listProps } = useFilter<{ search?: string }>(undefined);
   const query = usePagedCacheQuery(["listApprovals", view, filter], (context, range) =>
@@ -67,6 +81,11 @@ export function ApprovalListScreen({ navigation }: ScreenProps<"ApprovalList">):
         renderItem={(summary) => <ApprovalCard summary={summary} />}
         filters={filters}
         emptyState={{ title: t(`approvals.empty.${view}`), message: t("approvals.emptyHint") }}
+        header={
+          view === "inbox" && canReassign ? (
+            <ReassignmentNotice onPress={() => setView("reassign_needed")} />
+          ) : undefined
+        }
         footer={view === "inbox" ? delegationLink : undefined}
       />
     </>

@@ -8,6 +8,7 @@ import { Badge, Button, Card, ListRow, Row, Text } from "../../components/ui";
 import { usePermission, useProfile } from "../../hooks/useAccount";
 import { useApprovalCommand } from "../../hooks/useApprovalCommand";
 import { useConfirm } from "../../hooks/useConfirm";
+import { useFilter } from "../../hooks/useFilter";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useCacheQuery } from "../../hooks/useQueries";
 import { listDelegations, revokeDelegation, type DelegationSummary } from "../../services/approvals/delegations";
@@ -79,9 +80,11 @@ function DelegationCard({
 export function DelegationListScreen({ navigation }: ScreenProps<"DelegationList">): ReactElement {
   const { t } = useTranslation();
   const canDelegate = usePermission("approvals.decide");
-  const query = useCacheQuery(["listDelegations"], listDelegations);
+  const { filter, listProps } = useFilter<{ search?: string }>(undefined);
+  const query = useCacheQuery(["listDelegations", filter.search], (context) => listDelegations(context, filter.search));
   return (
     <ListPage
+      {...listProps}
       query={query}
       getKey={({ delegation }) => delegation.id}
       renderItem={(summary) => <DelegationCard summary={summary} />}

@@ -41,7 +41,7 @@ export function RequestNotices({ detail }: { detail: ApprovalDetail }): ReactEle
 }
 
 export function RequestSection({
-  detail: { request, process, requesterName, isCurrentSubmission },
+  detail: { request, process, requesterName, submittedAt, isCurrentSubmission },
 }: {
   detail: ApprovalDetail;
 }): ReactElement {
@@ -58,7 +58,7 @@ export function RequestSection({
       <DetailRow label={t("processes.counterparty")} value={request.counterparty} />
       <DetailRow label={t("approvals.step")} value={request.stepTitle} />
       <DetailRow label={t("approvals.requester")} value={requesterName} />
-      <DetailRow label={t("approvals.requestedAt")} value={formatDateTime(request.createdAt)} />
+      <DetailRow label={t("approvals.requestedAt")} value={formatDateTime(submittedAt)} />
       <DetailRow
         label={t("processes.detailTitle")}
         value={process.reference}

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, DetailRow, ListRow, Section, Text } from "../../components/ui";
+import { usePermission } from "../../hooks/useAccount";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useFormatter, useLanguage } from "../../hooks/useFormatter";
-import { usePermission } from "../../hooks/useAccount";
 import type { ProcessDetail } from "../../services/processes/detail";
 
 const MAX_COLLAPSED_LINKS = 6;

@@ -12,7 +12,7 @@ import { useFieldArray, useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { SelectField, TextField } from "../../components/fields";
-import { Button, Card, Column, IconButton, SectionLabel, Text } from "../../components/ui";
+import { Button, Card, Column, IconButton, Row, SectionLabel, Text } from "../../components/ui";
 
 const DECIDING_ROLES = roleSchema.options.filter((role) => hasPermission(role, "approvals.decide"));
 
@@ -38,7 +38,7 @@ export function StepsEditor(): ReactElement {
       {fields.map((field, index) => {
         const label = t("processes.steps.step", { number: index + 1 });
         const buttons = (
-          <>
+          <Row justify="flex-end">
             {index > 0 && (
               <IconButton
                 icon="arrow-upward"
@@ -51,11 +51,11 @@ export function StepsEditor(): ReactElement {
               label={t("common.removeItem", { name: label })}
               onPress={() => remove(index)}
             />
-          </>
+          </Row>
         );
         return (
           <Card key={field.id} gap="md">
-            <TextField control={control} name={`steps.${index}.title`} label={label} isRequired accessory={buttons} />
+            <TextField control={control} name={`steps.${index}.title`} label={label} isRequired />
             <SelectField
               control={control}
               name={`steps.${index}.approverRole`}
@@ -70,6 +70,7 @@ export function StepsEditor(): ReactElement {
               source={{ collection: "members", permission: "approvals.decide" }}
               isNullable
             />
+            {buttons}
           </Card>
         );
       })}

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { RecordCard } from "../../components/layout";
-import { Badge, TONE_BY_LEVEL } from "../../components/ui";
+import { Badge, StatusBadge, TONE_BY_LEVEL } from "../../components/ui";
 import { useLanguage } from "../../hooks/useFormatter";
 
 export function TemplateCard({ template, onPress }: { template: ProcessTemplate; onPress?: () => void }): ReactElement {
@@ -13,7 +13,12 @@ export function TemplateCard({ template, onPress }: { template: ProcessTemplate;
   return (
     <RecordCard
       reference={t(`values.processType.${type}`)}
-      badges={<Badge label={t(`values.riskLevel.${riskLevel}`)} tone={TONE_BY_LEVEL[riskLevel]} />}
+      badges={
+        <>
+          <Badge label={t(`values.riskLevel.${riskLevel}`)} tone={TONE_BY_LEVEL[riskLevel]} />
+          {template.archivedAt !== null && <StatusBadge status="archived" />}
+        </>
+      }
       title={title}
       facts={[
         {

@@ -88,7 +88,7 @@ export function TemplateFormScreen({ route }: ScreenProps<"TemplateForm">): Reac
   return (
     <QueryView query={query}>
       {({ template, nameById }) =>
-        template && !canWrite ? (
+        template && (!canWrite || template.archivedAt !== null) ? (
           <ReadOnlyTemplate template={template} nameById={nameById} />
         ) : (
           <TemplateForm template={template} />

@@ -7,6 +7,6 @@ export function useProcessOptions(): { typeOptions: Option[]; riskOptions: Optio
   const { t } = useTranslation();
   return {
     typeOptions: processTypeSchema.options.map((value) => ({ value, label: t(`values.processType.${value}`) })),
-    riskOptions: riskLevelSchema.options.map((value) => ({ value, label: t(`values.riskLevel.${value}`) })),
+    riskOptions: riskLevelSchema.options.map((value) => ({ value, label: t(`processes.riskOption.${value}`) })),
   };
 }

@@ -51,6 +51,15 @@ describe("lists", () => {
     expect(await listTitles(await createDevice(company, company.admin), "own")).toEqual(["Own request"]);
   });
 
+  it("lists a submission once, with the status of its last step", async () => {
+    await sendAction(company.admin, "approve", await createPendingRequest(company, { steps: TWO_APPROVAL_STEPS }));
+    const device = await createDevice(company, company.auditor);
+
+    expect(await device.runQuery(listApprovals, { view: "all" }, FIRST_PAGE)).toMatchObject([
+      { request: { stepTitle: "Final approval", status: "pending" } },
+    ]);
+  });
+
   it.each([{ active: false }, { role: "operator" }])("needs reassignment once the approver has %j", async (fields) => {
     await createPendingRequest(company, { title: "New compressor" });
     await updateMemberAsAdmin(company, company.approver, fields);
@@ -75,7 +84,7 @@ describe("detail", () => {
 
   it("keeps the submitted amount of a rejected request after the process changes", async () => {
     const request = await createPendingRequest(company, { amountCents: 900 });
-    await sendAction(company.approver, "reject", request, { comment: "Too dear" });
+    await sendAction(company.approver, "reject", request, { comment: "Over budget" });
     await sendProcessUpdate(company.officer, await fetchProcess(company, request.processId), { amountCents: 500 });
     const device = await createDevice(company, company.auditor);
 

@@ -3,7 +3,8 @@ import type { CreateDelegationRequest, Delegation } from "@ottempera/domain";
 import type { QueryContext, ServerContext } from "../context";
 import { listRecords } from "../records";
 import { getNameById } from "./state";
-import { delegations } from "../../database/schema";
+import { delegations, members } from "../../database/schema";
+import { matchSearch } from "../../database/search";
 
 export interface DelegationSummary {
   delegation: Delegation;
@@ -11,11 +12,15 @@ export interface DelegationSummary {
   delegateName: string;
 }
 
-/** Includes revoked delegations. The one that ends last comes first. */
-export async function listDelegations(context: QueryContext): Promise<DelegationSummary[]> {
+/** Includes revoked delegations. The one that ends last comes first. `search` matches either member. */
+export async function listDelegations(context: QueryContext, search?: string): Promise<DelegationSummary[]> {
   const nameById = getNameById(await listRecords(context, "members"));
+  const matchingIds = (await listRecords(context, "members", matchSearch(members, search))).map(({ id }) => id);
   const rows = await context.database.select({ delegation: delegations.record }).from(delegations);
   return rows
+    .filter(
+      ({ delegation }) => matchingIds.includes(delegation.delegatorId) || matchingIds.includes(delegation.delegateId),
+    )
     .map(({ delegation }) => ({
       delegation,
       delegatorName: nameById[delegation.delegatorId] ?? "",

@@ -4,8 +4,9 @@ import {
   type ApprovalRequest,
   type ApprovalState,
   type Process,
+  type Timestamp,
 } from "@ottempera/domain";
-import { and, asc, desc, eq, type SQL } from "drizzle-orm";
+import { and, asc, desc, eq, sql, type SQL } from "drizzle-orm";
 
 import { isInList } from "../../database/cache";
 import { approvalRequests, processes } from "../../database/schema";
@@ -20,17 +21,28 @@ export interface ApprovalSummary {
   request: ApprovalRequest;
   process: Process;
   requesterName: string | undefined;
+  submittedAt: Timestamp;
   needsReassignment: boolean;
 }
 
 const WHOLE_LIST: PageRange = { offset: 0, limit: -1 };
 
+/** Matches the last request of each submission. Listed alone, an earlier step would read as an approved process. */
+const isLastOfSubmission = sql`${approvalRequests.id} = (
+  select other.id from ${approvalRequests} other
+  where other.process_id = ${approvalRequests.processId}
+    and other.record ->> 'submissionId' = ${approvalRequests.record} ->> 'submissionId'
+  order by other.status = 'approved', other.created_at desc
+  limit 1
+)`;
+
 export function summarizeApproval(state: ApprovalState): ApprovalSummary {
-  const { request, process, members } = state;
+  const { request, requests, process, members } = state;
   return {
     request,
     process,
     requesterName: members.find(({ id }) => id === request.requesterId)?.displayName,
+    submittedAt: (requests[0] ?? request).createdAt,
     needsReassignment: needsNewApprover(state, request),
   };
 }
@@ -73,6 +85,15 @@ export async function countInboxRequests(context: QueryContext): Promise<number>
   return (await listInboxStates(context)).length;
 }
 
+async function listUnassignedStates(context: QueryContext, condition?: SQL): Promise<ApprovalState[]> {
+  const states = await selectPendingStates(context, condition);
+  return states.filter((state) => needsNewApprover(state, state.request));
+}
+
+export async function countRequestsToReassign(context: QueryContext): Promise<number> {
+  return (await listUnassignedStates(context)).length;
+}
+
 async function listViewStates(
   context: QueryContext,
   view: ApprovalView,
@@ -85,16 +106,14 @@ async function listViewStates(
   switch (view) {
     case "inbox":
       return slicePage(await listInboxStates(context, condition));
-    case "reassign_needed": {
-      const states = await selectPendingStates(context, condition);
-      return slicePage(states.filter((state) => needsNewApprover(state, state.request)));
-    }
+    case "reassign_needed":
+      return slicePage(await listUnassignedStates(context, condition));
     case "own": {
       const isOwn = eq(approvalRequests.requesterId, context.member.id);
-      return selectStates(context, and(isOwn, condition), newestFirst, range);
+      return selectStates(context, and(isOwn, isLastOfSubmission, condition), newestFirst, range);
     }
     case "all":
-      return selectStates(context, condition, newestFirst, range);
+      return selectStates(context, and(isLastOfSubmission, condition), newestFirst, range);
   }
 }
 

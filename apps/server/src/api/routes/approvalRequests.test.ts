@@ -61,7 +61,7 @@ describe("decisions", () => {
   it("starts from step 1 when a rejected process is submitted again", async () => {
     const request = await createPendingRequest(company, { steps: TWO_APPROVAL_STEPS });
     await sendAction(company.admin, "approve", request);
-    await sendAction(company.approver, "reject", (await listPendingRequests(company))[0], { comment: "Too dear" });
+    await sendAction(company.approver, "reject", (await listPendingRequests(company))[0], { comment: "Over budget" });
 
     await sendSubmission(company.officer, await fetchProcess(company, request.processId));
 
@@ -76,7 +76,7 @@ describe("decisions", () => {
 
   it("refuses to approve a rejected request", async () => {
     const request = await createPendingRequest(company);
-    const { body: rejectedRequest } = await sendAction(company.approver, "reject", request, { comment: "Too dear" });
+    const { body: rejectedRequest } = await sendAction(company.approver, "reject", request, { comment: "Over budget" });
 
     expect((await sendAction(company.approver, "approve", rejectedRequest)).body.code).toBe("request_not_pending");
   });
@@ -86,7 +86,7 @@ describe("decisions", () => {
 
     const responses = await Promise.all([
       sendAction(company.approver, "approve", request),
-      sendAction(company.approver, "reject", request, { comment: "Too dear" }),
+      sendAction(company.approver, "reject", request, { comment: "Over budget" }),
     ]);
 
     expect(responses.map((response) => response.status)).toEqual([200, 409]);

@@ -1,17 +1,21 @@
-import type { ApprovalRequest, CalendarDate, Delegation, Member, Process } from "@ottempera/domain";
+import {
+  formatMoney,
+  type ApprovalRequest,
+  type Delegation,
+  type Language,
+  type Member,
+  type Process,
+} from "@ottempera/domain";
 
+import { formatNumericDate } from "../mail/numericDate";
 import type { LocalizedMail } from "../mail/queue";
 
 function formatProcessName({ reference, title }: Process): string {
   return `${reference} ${title}`;
 }
 
-function formatEuros(cents: number | null, locale: string): string | null {
-  return cents === null ? null : (cents / 100).toLocaleString(locale, { style: "currency", currency: "EUR" });
-}
-
-function formatDate(date: CalendarDate): string {
-  return date.split("-").reverse().join("/");
+function formatAmount(cents: number | null, language: Language): string | null {
+  return cents === null ? null : formatMoney(cents, { language });
 }
 
 /** Returns a `label: value` paragraph for each value that is present. */
@@ -26,7 +30,7 @@ export function buildRequestMail(process: Process, request: ApprovalRequest, req
       subject: `Approval requested: ${formatProcessName(process)}`,
       paragraphs: [
         `${requester.displayName} asks for your decision on the step "${stepTitle}".`,
-        ...listFactParagraphs({ Amount: formatEuros(amountCents, "en-GB"), Counterparty: counterparty }),
+        ...listFactParagraphs({ Amount: formatAmount(amountCents, "en"), Counterparty: counterparty }),
         "Open Approvals in Ottempera to read the request and decide.",
       ],
     },
@@ -34,7 +38,7 @@ export function buildRequestMail(process: Process, request: ApprovalRequest, req
       subject: `Richiesta di approvazione: ${formatProcessName(process)}`,
       paragraphs: [
         `${requester.displayName} chiede la tua decisione sulla fase "${stepTitle}".`,
-        ...listFactParagraphs({ Importo: formatEuros(amountCents, "it-IT"), Controparte: counterparty }),
+        ...listFactParagraphs({ Importo: formatAmount(amountCents, "it"), Controparte: counterparty }),
         "Apri Approvazioni in Ottempera per leggere la richiesta e decidere.",
       ],
     },
@@ -122,14 +126,14 @@ export function buildDelegationMail({ startDate, endDate }: Delegation, { displa
     en: {
       subject: `${displayName} named you as substitute for approvals`,
       paragraphs: [
-        `From ${formatDate(startDate)} to ${formatDate(endDate)} you can decide the requests addressed to ${displayName}.`,
+        `From ${formatNumericDate(startDate)} to ${formatNumericDate(endDate)} you can decide the requests addressed to ${displayName}.`,
         "You will find them under Approvals in Ottempera.",
       ],
     },
     it: {
       subject: `${displayName} ti ha delegato le sue approvazioni`,
       paragraphs: [
-        `Dal ${formatDate(startDate)} al ${formatDate(endDate)} puoi decidere le richieste indirizzate a ${displayName}.`,
+        `Dal ${formatNumericDate(startDate)} al ${formatNumericDate(endDate)} puoi decidere le richieste indirizzate a ${displayName}.`,
         "Le trovi in Ottempera, alla voce Approvazioni.",
       ],
     },

@@ -1,6 +1,6 @@
 // The conditions under which a process can be active.
-import { ApiError, type Process } from "../../schemas";
 import { isApprovalStep } from "./steps";
+import { ApiError, type Process } from "../../schemas";
 
 type ActivationFields = Pick<Process, "type" | "steps" | "offenseKeys" | "protocol" | "amountCents">;
 

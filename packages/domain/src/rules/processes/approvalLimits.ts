@@ -1,5 +1,5 @@
-import { ApiError, type Member, type Process } from "../../schemas";
 import { listLaterApprovalSteps } from "./steps";
+import { ApiError, type Member, type Process } from "../../schemas";
 
 /**
  * Decree 231/2001 art. 6(2)(c): the final approver's limit covers the amount.

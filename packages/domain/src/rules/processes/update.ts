@@ -17,7 +17,7 @@ import { assertTemplateChainKept } from "./templates";
 export type ProcessEdit = Omit<UpdateProcessRequest, "version">;
 
 /** A process with the approval requests of all its submissions. */
-export interface ProcessWithRequests {
+interface ProcessWithRequests {
   process: Process;
   requests: ApprovalRequest[];
 }
