@@ -38,7 +38,14 @@ export function createLedger(device) {
     }
   }
 
-  /** Runs `performAction`, which returns its change. A correction replaces the rejected value of the same field. */
+  function isReplaced(change) {
+    const laterChanges = changes.slice(changes.indexOf(change) + 1);
+    return laterChanges.some(
+      ({ recordId, fieldName }) => recordId === change.recordId && fieldName === change.fieldName,
+    );
+  }
+
+  /** Runs `performAction`, which returns its change. Correcting a rejected item drops the values that the user replaced. */
   async function recordChange(performAction) {
     const previousItems = await listAttentionItems();
     const change = await performAction();
@@ -46,14 +53,8 @@ export function createLedger(device) {
       return;
     }
     const items = (await device.runQuery(listPendingChanges)).flatMap((pendingChange) => pendingChange.items);
-    withdrawChanges(
-      previousItems,
-      (earlierChange) =>
-        earlierChange.recordId === change.recordId &&
-        earlierChange.fieldName === change.fieldName &&
-        !isInItems(earlierChange, items),
-    );
     changes.push({ ...change, isWithdrawn: false });
+    withdrawChanges(previousItems, (earlierChange) => isReplaced(earlierChange) && !isInItems(earlierChange, items));
   }
 
   return { changes, listAttentionItems, withdrawChanges, recordChange };
