@@ -36,7 +36,7 @@ export function escapeMissingGlyphs(text: string): string {
 /** `drawPages` adds the pages, with the fonts `regular` and `bold`, and yields wherever other requests can run. */
 export function createPdfStream(
   { title, language, isLandscape }: PdfOptions,
-  drawPages: (pdf: PDFKit.PDFDocument) => AsyncIterable<void>,
+  drawPages: (pdf: PDFKit.PDFDocument) => AsyncIterator<void>,
 ): Readable {
   async function* generateChunks(): AsyncGenerator<Buffer | string> {
     const pdf = new PDFDocument({
@@ -48,7 +48,8 @@ export function createPdfStream(
       info: { Title: title, Creator: "Ottempera" },
     });
     pdf.registerFont("regular", regularFontFile).registerFont("bold", boldFontFile);
-    for await (const _step of drawPages(pdf)) {
+    const drawingSteps = drawPages(pdf);
+    while (!(await drawingSteps.next()).done) {
       const chunk = pdf.read();
       if (chunk) {
         yield chunk;

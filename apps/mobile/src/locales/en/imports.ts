@@ -155,7 +155,7 @@ export const imports = {
     import_workbook_unsupported:
       "This is a workbook. Open it in Excel, choose Save As, save it as CSV and import that file.",
     import_file_unreadable: "This file is not readable text. Save it as “CSV UTF-8” and import that file.",
-    import_file_empty: "This file has no rows below its column headings.",
+    import_file_empty: "No column headings were found: the file or the chosen row is empty.",
     import_quote_unclosed:
       'Row {{row}} opens a quotation mark (") without closing it, which hides the rows after it. Correct it in the file.',
     import_column_unknown: "The file has no column “{{column}}”.",

@@ -158,7 +158,7 @@ export const imports: typeof english = {
     import_workbook_unsupported:
       "Questo file è una cartella di lavoro. Aprilo in Excel, scegli Salva con nome, salvalo come CSV e importa quel file.",
     import_file_unreadable: "Il file non contiene testo leggibile. Salvalo come «CSV UTF-8» e importa quel file.",
-    import_file_empty: "Il file non ha righe sotto le intestazioni.",
+    import_file_empty: "Intestazioni non trovate: il file o la riga scelta non contiene dati.",
     import_quote_unclosed:
       'La riga {{row}} apre le virgolette (") senza chiuderle e nasconde le righe successive. Correggila nel file.',
     import_column_unknown: "Nel file non c'è la colonna «{{column}}».",

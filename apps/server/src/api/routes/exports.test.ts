@@ -50,6 +50,12 @@ it("leaves out another organization's records", async () => {
   expect(await exportText(company, "sites")).toBe("\ufeffName,Address,Latitude,Longitude,Unit\r\n");
 });
 
+it("reads the export of an empty list back as no rows", async () => {
+  const result = await runImport(company.admin, "sites", [await exportText(company, "sites")]);
+
+  expect(result).toMatchObject({ rowCount: 0, rowErrors: [] });
+});
+
 it("audits an export", async () => {
   await exportText(company, "members");
 

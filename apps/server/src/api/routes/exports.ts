@@ -2,11 +2,11 @@ import { getCalendarDate, importEntityTypeSchema, listExportQuerySchema } from "
 import { z } from "zod";
 
 import { CSV_CONTENT_TYPE } from "../../core/csv";
-import { recordExport } from "../../services/imports/auditEvents";
+import { runTransaction } from "../../core/transaction";
+import { appendFileEvent } from "../../services/audit/fileEvents";
 import { exportList } from "../../services/imports/listExport";
 import { sendDownload } from "../download";
 import type { ApiInstance } from "../types";
-import { runTransaction } from "../../core/transaction";
 
 export function registerExportRoutes(app: ApiInstance): void {
   app.get(
@@ -22,7 +22,7 @@ export function registerExportRoutes(app: ApiInstance): void {
     async ({ readContext, params: { entityType }, query }, reply) => {
       const fileName = `${entityType}-${getCalendarDate(readContext.now, readContext.organization.timeZone)}.csv`;
       await runTransaction(app.dependencies, (transaction) =>
-        recordExport({ ...readContext, ...transaction }, fileName),
+        appendFileEvent({ ...readContext, ...transaction }, "export", fileName, {}),
       );
       const content = exportList(readContext, entityType, query.language ?? readContext.member.language);
       return sendDownload(reply, fileName, CSV_CONTENT_TYPE, content);

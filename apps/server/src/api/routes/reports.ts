@@ -3,7 +3,7 @@ import { assetLabelsQuerySchema, idParamsSchema, inspectionRegisterQuerySchema }
 import { PDF_CONTENT_TYPE } from "../../core/pdfStream";
 import { getRecord } from "../../core/recordQueries";
 import { runTransaction } from "../../core/transaction";
-import { recordExport } from "../../services/imports/auditEvents";
+import { appendFileEvent } from "../../services/audit/fileEvents";
 import { createAssetLabels } from "../../services/reports/assetLabels";
 import { createInspectionRegister } from "../../services/reports/inspectionRegister";
 import { sendDownload } from "../download";
@@ -47,7 +47,7 @@ export function registerReportRoutes(app: ApiInstance): void {
       const content = createInspectionRegister(readContext, site, query);
       const fileName = `register-${site.name}-${query.from}-${query.to}.pdf`;
       await runTransaction(app.dependencies, (transaction) =>
-        recordExport({ ...readContext, ...transaction }, fileName),
+        appendFileEvent({ ...readContext, ...transaction }, "export", fileName, {}),
       );
       return sendDownload(reply, fileName, PDF_CONTENT_TYPE, content);
     },

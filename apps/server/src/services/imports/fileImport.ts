@@ -3,7 +3,6 @@ import { performance } from "node:perf_hooks";
 
 import type { ImportProgress, ImportRequest, ImportResult, Member } from "@ottempera/domain";
 
-import { recordImport } from "./auditEvents";
 import type { FileRow } from "./file/parsing";
 import { openTable, readDataRows } from "./file/table";
 import { IMPORTERS } from "./importers";
@@ -12,9 +11,11 @@ import { createRecordIndex } from "./references/recordIndex";
 import { createEmptyResult } from "./result";
 import { assertCanImport, importRow, type ImportPass } from "./rowImport";
 import { runOnScratchDatabase } from "./scratchDatabase";
+import { runOnTemporaryConnection } from "./temporaryConnection";
 import type { Dependencies, Transaction } from "../../core/context";
 import type { Database } from "../../core/database";
 import { runTransaction } from "../../core/transaction";
+import { appendFileEvent } from "../audit/fileEvents";
 import { getActiveMembership } from "../auth/authentication";
 
 /** A transaction ends with the row that passes this time, which bounds the wait of other requests. */
@@ -48,6 +49,35 @@ function importLeadingRows(
   return rows.length;
 }
 
+/** Imports every row in short transactions, and yields the number of rows processed after each. */
+async function* commitRows(
+  dependencies: Pick<Dependencies, "database" | "clock">,
+  member: Member,
+  pass: ImportPass,
+): AsyncGenerator<number> {
+  const pendingRows: FileRow[] = [];
+  let processedRowCount = 0;
+
+  async function commitLeadingRows(): Promise<number> {
+    const committedCount = await runTransaction(dependencies, (transaction) =>
+      importLeadingRows(transaction, member, pass, pendingRows),
+    );
+    pendingRows.splice(0, committedCount);
+    processedRowCount += committedCount;
+    return processedRowCount;
+  }
+
+  for await (const row of readDataRows(pass.table)) {
+    pendingRows.push(row);
+    if (pendingRows.length === MAX_PENDING_ROW_COUNT) {
+      yield await commitLeadingRows();
+    }
+  }
+  while (pendingRows.length > 0) {
+    yield await commitLeadingRows();
+  }
+}
+
 export async function importFile(
   { database, clock }: Pick<Dependencies, "database" | "clock">,
   { member, request, content, onProgress }: FileImport,
@@ -61,39 +91,16 @@ export async function importFile(
   const table = await openTable(content, request);
   const mapper = createRowMapper(table.columns, request);
 
-  async function runPass(targetDatabase: Database, phase: ImportProgress["phase"]): Promise<ImportResult> {
-    const result = createEmptyResult(table, mapper.mapping);
-    const pass: ImportPass = {
-      request,
-      table,
-      mapper,
-      result,
-      index: createRecordIndex(),
-      rowNumberByRecordId: new Map(),
-    };
-    await IMPORTERS[request.entityType].fillIndex({ ...context, database: targetDatabase }, pass.index);
-    const pendingRows: FileRow[] = [];
-    let processedRowCount = 0;
-
-    async function commitLeadingRows(): Promise<void> {
-      const committedCount = await runTransaction({ database: targetDatabase, clock }, (transaction) =>
-        importLeadingRows(transaction, member, pass, pendingRows),
-      );
-      pendingRows.splice(0, committedCount);
-      processedRowCount += committedCount;
-      await onProgress({ phase, processedRowCount, rowCount: table.rowCount });
-    }
-
-    for await (const row of readDataRows(table)) {
-      pendingRows.push(row);
-      if (pendingRows.length === MAX_PENDING_ROW_COUNT) {
-        await commitLeadingRows();
+  function runPass(targetDatabase: Database, phase: ImportProgress["phase"]): Promise<ImportResult> {
+    return runOnTemporaryConnection(async (connection) => {
+      const index = createRecordIndex(connection);
+      await IMPORTERS[request.entityType].fillIndex({ ...context, database: targetDatabase }, index);
+      const pass = { request, table, mapper, index, result: createEmptyResult(table, mapper.mapping) };
+      for await (const processedRowCount of commitRows({ database: targetDatabase, clock }, member, pass)) {
+        await onProgress({ phase, processedRowCount, rowCount: table.rowCount });
       }
-    }
-    while (pendingRows.length > 0) {
-      await commitLeadingRows();
-    }
-    return result;
+      return pass.result;
+    });
   }
 
   if (request.dryRun || !request.skipInvalidRows) {
@@ -107,8 +114,11 @@ export async function importFile(
     }
   }
   const result = { ...(await runPass(database, "writing")), isApplied: true };
-  await runTransaction({ database, clock }, (transaction) =>
-    recordImport({ ...context, ...transaction }, request.fileName, result),
-  );
+  const { createdCount, updatedCount } = result;
+  if (createdCount + updatedCount > 0) {
+    await runTransaction({ database, clock }, (transaction) =>
+      appendFileEvent({ ...context, ...transaction }, "import", request.fileName, { createdCount, updatedCount }),
+    );
+  }
   return result;
 }

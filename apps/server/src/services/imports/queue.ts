@@ -2,13 +2,14 @@
 // Jobs are not stored: after a restart, the user imports the file again and the committed rows count as unchanged.
 import { randomUUID } from "node:crypto";
 
-import { ApiError, type ImportProgress, type ImportResult, type Member } from "@ottempera/domain";
+import { ApiError, MAX_IMPORT_BYTES, type ImportProgress, type ImportResult, type Member } from "@ottempera/domain";
 
 import { importFile, type FileImport } from "./fileImport";
 import type { Dependencies } from "../../core/context";
 
-const MAX_UNFINISHED_JOB_COUNT = 3;
-const MAX_RETAINED_JOB_COUNT = 10;
+const MAX_UNFINISHED_JOB_COUNT = 8;
+const MAX_UNFINISHED_BYTES = 1.5 * MAX_IMPORT_BYTES;
+const MAX_RETAINED_JOB_COUNT = 12;
 
 export interface QueuedImport {
   id: string;
@@ -28,6 +29,7 @@ export function createImportQueue(dependencies: Dependencies): ImportQueue {
   let jobs: QueuedImport[] = [];
   let lastCompletion: Promise<unknown> = Promise.resolve();
   let unfinishedCount = 0;
+  let unfinishedBytes = 0;
   let isStopped = false;
 
   function assertRunning(): void {
@@ -38,10 +40,12 @@ export function createImportQueue(dependencies: Dependencies): ImportQueue {
 
   return {
     enqueueImport(fileImport) {
-      if (unfinishedCount === MAX_UNFINISHED_JOB_COUNT) {
+      const byteCount = fileImport.content.length;
+      if (unfinishedCount === MAX_UNFINISHED_JOB_COUNT || unfinishedBytes + byteCount > MAX_UNFINISHED_BYTES) {
         throw new ApiError("import_queue_full", `${unfinishedCount} imports are unfinished; retry when one has ended`);
       }
       unfinishedCount += 1;
+      unfinishedBytes += byteCount;
       const progress: ImportProgress = { phase: "reading", processedRowCount: 0, rowCount: 0 };
       function onProgress(nextProgress: ImportProgress): void {
         Object.assign(progress, nextProgress);
@@ -50,7 +54,10 @@ export function createImportQueue(dependencies: Dependencies): ImportQueue {
       const result = lastCompletion
         .then(assertRunning)
         .then(() => importFile(dependencies, { ...fileImport, onProgress }))
-        .finally(() => (unfinishedCount -= 1));
+        .finally(() => {
+          unfinishedCount -= 1;
+          unfinishedBytes -= byteCount;
+        });
       lastCompletion = Promise.allSettled([result]);
       const job = { id: randomUUID(), memberId: fileImport.member.id, progress, result };
       jobs = [...jobs, job].slice(-MAX_RETAINED_JOB_COUNT);

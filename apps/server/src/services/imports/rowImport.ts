@@ -30,7 +30,6 @@ export interface ImportPass {
   table: Table;
   mapper: RowMapper;
   index: RecordIndex;
-  rowNumberByRecordId: Map<string, number>;
   result: ImportResult;
 }
 
@@ -61,7 +60,7 @@ function getOutcome({ matchedRecord, record }: SavedRow<BaseRecord>): ImportOutc
 
 /** A row that fails leaves nothing behind, not even the unit, site or process that it named. */
 function saveValues(writeContext: WriteContext, pass: ImportPass, row: number, values: RowValues): BaseRecord {
-  const { request, index, rowNumberByRecordId, result } = pass;
+  const { request, index, result } = pass;
   const importer = IMPORTERS[request.entityType];
   const context: RowContext = {
     ...writeContext,
@@ -73,7 +72,7 @@ function saveValues(writeContext: WriteContext, pass: ImportPass, row: number, v
   assertCanImport(context.member, request.entityType);
   const savedRow = getSavepointFunction(context.database)(() => {
     const candidate = importer.saveRow(context, values);
-    const firstRow = rowNumberByRecordId.get(candidate.record.id);
+    const firstRow = index.findRowNumber(candidate.record.id);
     if (firstRow !== undefined) {
       throw new CellError(importer.keyField, "import_duplicate_row", `row=${firstRow} describes the same record`, {
         firstRow,
@@ -81,7 +80,7 @@ function saveValues(writeContext: WriteContext, pass: ImportPass, row: number, v
     }
     return candidate;
   });
-  rowNumberByRecordId.set(savedRow.record.id, row);
+  index.setRowNumber(savedRow.record.id, row);
   context.effects.indexEntries.forEach(({ id, keys }) => index.addId(id, keys));
   addValidRow(result, {
     row,

@@ -1,17 +1,16 @@
 // A preview is the real import, run on a temporary copy of the records that its services read. It therefore repeats
 // no rule, and a row sees the effects of the rows before it.
 import type { CollectionName, ImportEntityType } from "@ottempera/domain";
-import Sqlite from "better-sqlite3";
+import type Sqlite from "better-sqlite3";
 import { getTableName } from "drizzle-orm";
 import { drizzle } from "drizzle-orm/better-sqlite3";
 
+import { runOnTemporaryConnection } from "./temporaryConnection";
 import type { OrganizationContext } from "../../core/context";
 import type { Database } from "../../core/database";
 import { iterateRows } from "../../core/paging";
 import { getRecordTable } from "../../core/recordTables";
 import { counters, users } from "../../models";
-
-const CACHE_KIBIBYTES = 2048;
 
 const COMMON_COLLECTIONS: CollectionName[] = ["organizations", "orgModules", "units", "members"];
 const COLLECTIONS_BY_ENTITY_TYPE: Record<ImportEntityType, CollectionName[]> = {
@@ -40,7 +39,7 @@ async function copyRows(
   const rows = iterateRows<unknown[]>((lastRow, limit) =>
     selectPage.all({ orgId: organization.id, lastKey: lastRow?.[0] ?? -1, limit }),
   );
-  for await (const [_key, ...values] of rows) {
+  for await (const [, ...values] of rows) {
     insertRow.run(values);
   }
 }
@@ -66,22 +65,16 @@ async function copyRecords(
   }
 }
 
-export async function runOnScratchDatabase<Result>(
+export function runOnScratchDatabase<Result>(
   context: OrganizationContext,
   entityType: ImportEntityType,
   callback: (database: Database) => Promise<Result>,
 ): Promise<Result> {
-  // With an empty name, SQLite keeps what exceeds the cache in a private file that it deletes itself.
-  const connection = new Sqlite("");
-  try {
-    connection.pragma(`cache_size = -${CACHE_KIBIBYTES}`);
-    connection.pragma("journal_mode = MEMORY");
+  return runOnTemporaryConnection(async (connection) => {
     connection.pragma("foreign_keys = OFF");
     connection.exec("begin");
     await copyRecords(context, connection, entityType);
     connection.exec("commit");
-    return await callback(drizzle(connection, { casing: "snake_case" }));
-  } finally {
-    connection.close();
-  }
+    return callback(drizzle(connection, { casing: "snake_case" }));
+  });
 }

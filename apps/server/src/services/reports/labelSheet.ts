@@ -51,7 +51,11 @@ function drawLabel(pdf: PDFKit.PDFDocument, label: Label, indexOnPage: number): 
     .text(code, textLeft, top, { width, height: QR_CODE_SIZE / 2, ellipsis: true });
   pdf.font("regular").fontSize(SMALL_FONT_SIZE);
   for (const detail of label.details) {
-    pdf.text(escapeMissingGlyphs(detail), textLeft, pdf.y + 2, { width, height: 2 * SMALL_FONT_SIZE, ellipsis: true });
+    pdf.text(escapeMissingGlyphs(detail.replaceAll("\n", " ")), textLeft, pdf.y + 2, {
+      width,
+      height: 2 * SMALL_FONT_SIZE,
+      ellipsis: true,
+    });
   }
 }
 

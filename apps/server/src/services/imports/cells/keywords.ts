@@ -1,6 +1,7 @@
 // Cells that hold one of a fixed set of values: the stored value, the app's label in either language, or a synonym.
 import {
   ApiError,
+  ASSET_CATEGORIES,
   getRecurrenceFields,
   intervalMonthsSchema,
   VALUE_LABELS,
@@ -64,6 +65,15 @@ export const parseProcessType = createEnumParser<ProcessType>(
   LABELS.map((labels) => labels.processType),
   { administrative: [], authorization: ["autorizzativo"], legal_obligation: ["adempimento", "obbligo di legge"] },
 );
+
+const categoryKeyByName = new Map(
+  ASSET_CATEGORIES.flatMap(({ key, name }) => [key, ...Object.values(name)].map((text) => [normalizeName(text), key])),
+);
+
+/** Returns the key of the catalog category that `text` names, or else `text` as the user's own category. */
+export function parseCategory(text: string): string {
+  return categoryKeyByName.get(normalizeName(text)) ?? text;
+}
 
 export const parseBoolean = createKeywordParser([
   [true, ["true", "yes", "y", "sì", "s", "vero", "x", "1"]],

@@ -17,9 +17,15 @@ export function isReadableText(text: string): boolean {
   return !/[^\P{Cc}\t\r\n]|\ufffd/u.test(text);
 }
 
-/** Returns the form in which names are compared: letter case, spacing and the style of quotes do not count. */
+/** Returns the form in which names are compared: case, spacing, quote style and a final period do not count. */
 export function normalizeName(text: string): string {
-  return cleanCellText(text).toLowerCase().replace(/\s+/g, " ").replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+  return cleanCellText(text)
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/\.$/, "")
+    .replace(/\s+/g, " ")
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"');
 }
 
 /** Returns the form in which headers and keywords are compared: only letters and digits count, without accents. */

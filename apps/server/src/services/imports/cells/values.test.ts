@@ -19,6 +19,7 @@ it.each([
   ["recurrence", "una tantum", null],
   ["active", "SÌ", true],
   ["code", "12E3", "12E3"],
+  ["category", "ESTINTORE.", "fire_extinguisher"],
 ])("reads %s %j as %j", (field, text, expectedValue) => {
   expect(parseRow(new Map([[field, text]]))).toEqual({ values: { [field]: expectedValue }, errors: [] });
 });

@@ -2,7 +2,6 @@ import {
   ApiError,
   latitudeSchema,
   longitudeSchema,
-  normalizeAssetCategory,
   siteSchema,
   titleSchema,
   type ErrorCode,
@@ -11,7 +10,7 @@ import {
 } from "@ottempera/domain";
 
 import { parseDate } from "./dates";
-import { parseBoolean, parseCondition, parseInterval, parseProcessType, parseRole } from "./keywords";
+import { parseBoolean, parseCategory, parseCondition, parseInterval, parseProcessType, parseRole } from "./keywords";
 import { createCoordinateParser, createTextParser, parseCode, parseEmail, parseName } from "./scalars";
 import { isReadableText } from "./text";
 
@@ -25,7 +24,7 @@ const PARSER_BY_FIELD = {
   lon: createCoordinateParser(longitudeSchema),
   unitId: (text: string) => text.split(" > ").map((name) => parseName(name.trim())),
   code: parseCode,
-  category: (text: string) => normalizeAssetCategory(parseName(text)),
+  category: (text: string) => parseCategory(parseName(text)),
   siteId: parseName,
   siteAddress: parseAddress,
   condition: parseCondition,

@@ -1,6 +1,6 @@
 import type { ImportEntityType } from "@ottempera/domain";
 
-import { cleanCellText } from "../cells/text";
+import { abbreviateText, cleanCellText } from "../cells/text";
 import { suggestMapping } from "../mapping";
 import { isFilled } from "./parsing";
 
@@ -24,7 +24,7 @@ export function findHeaderIndex(entityType: ImportEntityType, rows: string[][]):
 export function buildColumnNames(headerCells: string[]): string[] {
   const names = new Set<string>();
   for (const [index, cell] of headerCells.entries()) {
-    let name = cleanCellText(cell).replace(/\s+/g, " ");
+    let name = abbreviateText(cleanCellText(cell).replace(/\s+/g, " "));
     while (name === "" || names.has(name)) {
       name = `${name} (${index + 1})`.trim();
     }

@@ -3,10 +3,10 @@ import { text } from "node:stream/consumers";
 import { ApiError, MAX_HEADER_ROW, MAX_IMPORT_ROWS, type ImportRequest } from "@ottempera/domain";
 import Papa from "papaparse";
 
-import { abbreviateText, cleanCellText, isReadableText } from "../cells/text";
 import { decodeContent, detectEncoding } from "./decoding";
 import { buildColumnNames, findHeaderIndex } from "./header";
 import { isFilled, readFileRows, type CsvFile, type FileRow } from "./parsing";
+import { abbreviateText, cleanCellText, isReadableText } from "../cells/text";
 
 const HEADER_SEARCH_BYTES = 32 * 1024;
 
@@ -85,9 +85,6 @@ export async function openTable(content: Buffer, options: TableOptions): Promise
     for (const column of columns.slice(0, cells.length)) {
       column.example ||= abbreviateText(cleanCellText(cells[column.index] ?? ""));
     }
-  }
-  if (rowCount === 0) {
-    throw new ApiError("import_file_empty", `file has no rows below header row=${header.rowNumber}`);
   }
   const usedColumns = columns.filter(({ index, example }) => example !== "" || isFilled(header.cells[index] ?? ""));
   return { file, header, columns: usedColumns, rowCount };

@@ -19,10 +19,10 @@ it("keeps the stored values of blank cells", async () => {
   expect(result).toMatchObject({ createdCount: 0, updatedCount: 0, unchangedCount: 1 });
 });
 
-it("matches a name and address whatever their spacing, case and apostrophe", async () => {
+it("matches a name and address whatever their spacing, case and punctuation", async () => {
   await createSite(company, { name: "Città d’Arte", addressText: "Via Roma 1" });
 
-  await runImport(company.admin, "sites", ["Name,Address,Lat,Lon", "CITTÀ  D'ARTE,via roma 1,45,9"]);
+  await runImport(company.admin, "sites", ["Name,Address,Lat,Lon", "CITTÀ  D'ARTE.,via roma 1,45,9"]);
 
   expect(await listStoredRecords(company, "sites")).toMatchObject([{ name: "Città d’Arte", lat: 45, lon: 9 }]);
 });
