@@ -1,5 +1,4 @@
-// A request made while the app is rendered runs in `act`, because a toast can be animating meanwhile.
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { enterText, openAppAs, openDrawerEntry, pressControl, selectDate, selectOption } from "../support/app";
 import {
@@ -39,8 +38,8 @@ it("offers an approver no Approve button on their own request, and the API forbi
 
   expect(await screen.findByLabelText("Withdraw request")).toBeVisible();
   expect(screen.queryByLabelText("Approve")).toBeNull();
-  const [request] = await act(() => listPendingRequests(company));
-  expect((await act(() => sendAction(company.approver, "approve", request))).status).toBe(403);
+  const [request] = await listPendingRequests(company);
+  expect((await sendAction(company.approver, "approve", request)).status).toBe(403);
 });
 
 it("blocks a rejection without a comment", async () => {
@@ -50,7 +49,7 @@ it("blocks a rejection without a comment", async () => {
   await pressControl("Reject");
 
   expect(await screen.findByText("This field is required.")).toBeOnTheScreen();
-  expect(await act(() => listPendingRequests(company))).toHaveLength(1);
+  expect(await listPendingRequests(company)).toHaveLength(1);
 });
 
 it("returns the process to draft on a rejection with a comment, and lists the audit event", async () => {
@@ -61,8 +60,8 @@ it("returns the process to draft on a rejection with a comment, and lists the au
   await pressControl("Reject");
 
   await screen.findByText("Rejected: Approval");
-  expect((await act(() => fetchProcess(company, request.processId))).status).toBe("draft");
-  expect((await act(() => company.auditor.get("/audit-events?action=reject"))).body.items).toMatchObject([
+  expect((await fetchProcess(company, request.processId)).status).toBe("draft");
+  expect((await company.auditor.get("/audit-events?action=reject")).body.items).toMatchObject([
     { actorId: company.approver.id, diff: { comment: { to: "Get a second quote" } } },
   ]);
 });
@@ -74,7 +73,7 @@ it("activates the process on approval", async () => {
   await pressControl("Approve");
 
   await screen.findByText("Approved: Approval");
-  expect((await act(() => fetchProcess(company, request.processId))).status).toBe("active");
+  expect((await fetchProcess(company, request.processId)).status).toBe("active");
 });
 
 it("says that approvals need a connection in airplane mode", async () => {
