@@ -10,8 +10,12 @@ export function getDatabasePath(dataDirectory: string): string {
   return join(dataDirectory, "ottempera.sqlite");
 }
 
+export function getAttachmentsDirectory(dataDirectory: string): string {
+  return join(dataDirectory, "attachments");
+}
+
 export function openFileStorage(dataDirectory: string): FileStorage {
-  return createDiskFileStorage(join(dataDirectory, "attachments"));
+  return createDiskFileStorage(getAttachmentsDirectory(dataDirectory));
 }
 
 export function createPrivateDirectory(directory: string): void {

@@ -1,6 +1,6 @@
 // Arithmetic on calendar dates. Each function parses and formats in local time, so the host's time zone cancels out.
 import { addDays, addMonths, differenceInCalendarDays, formatISO, getDaysInMonth, parseISO, setDate } from "date-fns";
-import { formatInTimeZone, fromZonedTime } from "date-fns-tz";
+import { fromZonedTime, toZonedTime } from "date-fns-tz";
 
 import type { CalendarDate, Timestamp } from "../schemas";
 
@@ -11,7 +11,7 @@ export function formatCalendarDate(date: Date): CalendarDate {
 
 /** Returns the calendar date of `instant` in `timeZone`. */
 export function getCalendarDate(instant: Date | Timestamp, timeZone: string): CalendarDate {
-  return formatInTimeZone(instant, timeZone, "yyyy-MM-dd");
+  return formatCalendarDate(toZonedTime(instant, timeZone));
 }
 
 /** Returns the first instant of `date` in `timeZone`. */
