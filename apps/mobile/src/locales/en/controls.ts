@@ -165,5 +165,7 @@ export const controls = {
     model_version_not_adopted: "This version can be acknowledged from its resolution date.",
     model_document_required: "This version can be acknowledged once its PDF is attached.",
     duplicate_acknowledgement: "You have already acknowledged this version.",
+    evidence_period_too_long:
+      "This period has {{fileCount}} files, and an export holds at most {{maxFileCount}}. Export it in shorter periods.",
   },
 };

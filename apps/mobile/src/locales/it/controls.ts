@@ -171,5 +171,7 @@ export const controls: typeof english = {
     model_version_not_adopted: "La presa visione è possibile dalla data della delibera.",
     model_document_required: "La presa visione è possibile quando è allegato il PDF del Modello.",
     duplicate_acknowledgement: "Hai già preso visione di questa versione.",
+    evidence_period_too_long:
+      "Il periodo contiene {{fileCount}} file e un'esportazione ne ammette al massimo {{maxFileCount}}. Esportalo in periodi più brevi.",
   },
 };

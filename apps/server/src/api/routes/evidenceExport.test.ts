@@ -118,3 +118,12 @@ it("holds the PDF of the model in force", async () => {
 
   expect(Object.keys(await downloadEvidence(company, FEBRUARY))).toContainEqual(expect.stringMatching(/-model\.pdf$/));
 });
+
+it("refuses a period with more than 20,000 uploads", async () => {
+  company.server.database.$client.exec(`
+    with recursive numbers(value) as (select 1 union all select value + 1 from numbers where value < 20001)
+    insert into audit_events (id, org_id, sequence, entity_type, entity_id, entity_label, action, diff, at, hash)
+    select '', '${company.organization.id}', 100 + value, 'attachment', '', '', 'create', '{}', '2027-02-10', '' from numbers`);
+
+  expect((await company.auditor.get(`/evidence-export?${FEBRUARY}`)).body.code).toBe("evidence_period_too_long");
+});

@@ -5,6 +5,7 @@ import {
   type ListSupervisoryEventsQuery,
   type Page,
   type SupervisoryEvent,
+  type SupervisoryKind,
 } from "@ottempera/domain";
 import { and, desc, eq, gt, lte, sql } from "drizzle-orm";
 import { z } from "zod";
@@ -17,6 +18,10 @@ import { buildPage, decodeCursor, iterateRows } from "../../core/paging";
 import { auditEvents } from "../../models";
 import { isSupervisoryCandidate } from "../../models/supervisoryCandidates";
 import type { SequenceRange } from "../sync/cacheQueries";
+
+interface EventSelection extends SequenceRange {
+  kind?: SupervisoryKind;
+}
 
 const getCandidatesStatement = cacheStatement((database) =>
   database
@@ -35,30 +40,30 @@ const getCandidatesStatement = cacheStatement((database) =>
     .prepare(),
 );
 
-/** Returns the candidate events of `range`, newest first. A candidate that is routine has no `kinds`. */
+/** Returns the candidate events of `selection`, newest first. One that does not match has no `kinds`. */
 export function readCandidateEvents(
   context: OrganizationContext,
-  range: SequenceRange,
+  selection: EventSelection,
   limit: number,
 ): SupervisoryEvent[] {
-  const rows = getCandidatesStatement(context.database).all({ ...range, orgId: context.organization.id, limit });
+  const rows = getCandidatesStatement(context.database).all({ ...selection, orgId: context.organization.id, limit });
   return rows.map((row) => {
     const event = { ...row, diff: JSON.parse(row.diff) as AuditDiff };
     const history = {
       getProcess: () => getProcessAtEvent(context, event),
       getMember: () => getMemberAtEvent(context, event),
     };
-    return { ...event, kinds: listSupervisoryKinds(event, history) };
+    return { ...event, kinds: listSupervisoryKinds(event, history, selection.kind) };
   });
 }
 
-/** Yields the reported events of `range`, newest first. */
+/** Yields the reported events of `selection`, newest first. */
 export async function* iterateSupervisoryEvents(
   context: OrganizationContext,
-  range: SequenceRange,
+  selection: EventSelection,
 ): AsyncGenerator<SupervisoryEvent> {
   const candidates = iterateRows<SupervisoryEvent>((lastEvent, limit) =>
-    readCandidateEvents(context, lastEvent ? { ...range, lastSequence: lastEvent.sequence - 1 } : range, limit),
+    readCandidateEvents(context, lastEvent ? { ...selection, lastSequence: lastEvent.sequence - 1 } : selection, limit),
   );
   for await (const event of candidates) {
     if (event.kinds.length > 0) {
@@ -73,10 +78,8 @@ export async function listSupervisoryEvents(
 ): Promise<Page<SupervisoryEvent>> {
   const lastSequence = cursor ? decodeCursor(cursor, z.int()) - 1 : getChainHead(context).sequence;
   const events: SupervisoryEvent[] = [];
-  for await (const event of iterateSupervisoryEvents(context, { afterSequence: 0, lastSequence })) {
-    if (kind === undefined || event.kinds.includes(kind)) {
-      events.push(event);
-    }
+  for await (const event of iterateSupervisoryEvents(context, { afterSequence: 0, lastSequence, kind })) {
+    events.push(event);
     if (events.length > limit) {
       break;
     }

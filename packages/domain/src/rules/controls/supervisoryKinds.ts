@@ -1,5 +1,11 @@
-// Art. 6(2)(d): which audit events are reported to the supervisory body.
-import { CORE_MODULE_KEY, type AuditEvent, type Member, type Process, type SupervisoryKind } from "../../schemas";
+import {
+  CORE_MODULE_KEY,
+  supervisoryKindSchema,
+  type AuditEvent,
+  type Member,
+  type Process,
+  type SupervisoryKind,
+} from "../../schemas";
 
 /** The records of an event as they were once it was written, whatever happened to them later. */
 interface EventHistory {
@@ -8,76 +14,49 @@ interface EventHistory {
   getMember: () => Pick<Member, "role">;
 }
 
-type KindMatches = (SupervisoryKind | false)[];
-
-function matchApprovalKinds({ action }: AuditEvent): KindMatches {
-  return [
-    action === "refuse_self_approval" && "self_approval_refused",
-    action === "refuse_over_limit_approval" && "over_limit_approval_refused",
-    action === "reject" && "approval_rejected",
-  ];
+function isPostponement({ entityType, action, diff: { dueDate } }: AuditEvent): boolean {
+  return entityType === "activity" && action === "update" && !!dueDate && String(dueDate.to) > String(dueDate.from);
 }
 
-function matchActivityKinds({ action, diff }: AuditEvent, { getProcess }: EventHistory): KindMatches {
-  const isPostponed = action === "update" && !!diff.dueDate && String(diff.dueDate.to) > String(diff.dueDate.from);
-  return [
-    action === "mark_overdue" && getProcess().riskLevel === "high" && "high_risk_overdue",
-    action === "cancel" && getProcess().type === "legal_obligation" && "obligation_cancelled",
-    isPostponed && getProcess().type === "legal_obligation" && "obligation_postponed",
-    diff.isOnTimeByDeviceClockOnly?.to === true && "on_time_by_device_clock",
-  ];
-}
-
-function matchNonConformityKinds({ diff }: AuditEvent): KindMatches {
-  return [
-    diff.severity?.to === "high" && "severe_non_conformity",
-    diff.isSelfClosed?.to === true && "self_closed_non_conformity",
-    diff.isModelViolation?.to === true && "model_violation",
-  ];
-}
-
-/** A downgrade is reported because it keeps the process's later delays and cancellations out of the feed. */
-function matchProcessKinds({ action, diff }: AuditEvent, { getProcess }: EventHistory): KindMatches {
-  const isMappingChanged =
-    action === "create" || action === "archive" ? getProcess().offenseKeys.length > 0 : "offenseKeys" in diff;
-  return [
-    isMappingChanged && "offense_mapping_changed",
-    (diff.riskLevel?.from === "high" || diff.type?.from === "legal_obligation") && "process_downgraded",
-  ];
-}
-
-function matchMemberKinds({ action, diff }: AuditEvent, { getMember }: EventHistory): KindMatches {
-  return action === "create"
-    ? []
-    : [
-        "role" in diff && "role_changed",
-        "approvalLimitCents" in diff && "limit_changed",
-        diff.active?.to === false && getMember().role === "auditor" && "auditor_deactivated",
-      ];
-}
-
-function matchKinds(event: AuditEvent, history: EventHistory): KindMatches {
-  switch (event.entityType) {
-    case "approval_request":
-      return matchApprovalKinds(event);
-    case "activity":
-      return matchActivityKinds(event, history);
-    case "non_conformity":
-      return matchNonConformityKinds(event);
-    case "process":
-      return matchProcessKinds(event, history);
-    case "member":
-      return matchMemberKinds(event, history);
-    case "module":
-      return [event.entityLabel !== CORE_MODULE_KEY && "module_changed"];
-    case "offense_exclusion":
-      return ["offense_mapping_changed"];
-    default:
-      return [];
+function isMappingChange({ entityType, action, diff }: AuditEvent, { getProcess }: EventHistory): boolean {
+  if (entityType !== "process") {
+    return entityType === "offense_exclusion";
   }
+  return action === "create" || action === "archive" ? getProcess().offenseKeys.length > 0 : "offenseKeys" in diff;
 }
 
-/** Returns the reasons for which `event` is reported; none when it is routine. */
-export function listSupervisoryKinds(event: AuditEvent, history: EventHistory): SupervisoryKind[] {
-  return matchKinds(event, history).filter((kind) => kind !== false);
+/** Art. 6(2)(d): the audit events that are reported to the supervisory body. */
+const RULE_BY_KIND: Record<SupervisoryKind, (event: AuditEvent, history: EventHistory) => boolean> = {
+  self_approval_refused: ({ action }) => action === "refuse_self_approval",
+  over_limit_approval_refused: ({ action }) => action === "refuse_over_limit_approval",
+  approval_rejected: ({ entityType, action }) => entityType === "approval_request" && action === "reject",
+  high_risk_overdue: ({ action }, { getProcess }) => action === "mark_overdue" && getProcess().riskLevel === "high",
+  obligation_cancelled: ({ action }, { getProcess }) => action === "cancel" && getProcess().type === "legal_obligation",
+  obligation_postponed: (event, { getProcess }) => isPostponement(event) && getProcess().type === "legal_obligation",
+  on_time_by_device_clock: ({ diff }) => diff.isOnTimeByDeviceClockOnly?.to === true,
+  severe_non_conformity: ({ diff }) => diff.severity?.to === "high",
+  self_closed_non_conformity: ({ diff }) => diff.isSelfClosed?.to === true,
+  model_violation: ({ diff }) => diff.isModelViolation?.to === true,
+  role_changed: ({ entityType, action, diff }) => entityType === "member" && action !== "create" && "role" in diff,
+  limit_changed: ({ entityType, action, diff }) =>
+    entityType === "member" && action !== "create" && "approvalLimitCents" in diff,
+  module_changed: ({ entityType, entityLabel }) => entityType === "module" && entityLabel !== CORE_MODULE_KEY,
+  offense_mapping_changed: isMappingChange,
+  // These two would otherwise keep later events from the supervisory body without its knowledge.
+  process_downgraded: ({ entityType, diff }) =>
+    entityType === "process" && (diff.riskLevel?.from === "high" || diff.type?.from === "legal_obligation"),
+  auditor_deactivated: ({ entityType, diff }, { getMember }) =>
+    entityType === "member" && diff.active?.to === false && getMember().role === "auditor",
+};
+
+/** Returns the reasons for which `event` is reported; none when it is routine or lacks `requiredKind`. */
+export function listSupervisoryKinds(
+  event: AuditEvent,
+  history: EventHistory,
+  requiredKind?: SupervisoryKind,
+): SupervisoryKind[] {
+  if (requiredKind && !RULE_BY_KIND[requiredKind](event, history)) {
+    return [];
+  }
+  return supervisoryKindSchema.options.filter((kind) => RULE_BY_KIND[kind](event, history));
 }

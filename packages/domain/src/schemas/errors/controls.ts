@@ -15,4 +15,5 @@ export const controlErrorStatuses = {
   model_version_not_adopted: 422,
   model_document_required: 422,
   duplicate_acknowledgement: 422,
+  evidence_period_too_long: 422,
 } as const;
