@@ -5,6 +5,7 @@ import { createCompany } from "../support/company";
 import { createRound, fetchItems, fetchRecord } from "../support/field";
 import { createAsset } from "../support/records";
 import { scanLabel } from "../support/scanner";
+import { openSurveyForm } from "../support/surveyForm";
 
 let company;
 let round;
@@ -30,7 +31,7 @@ it("completes a round offline with a pass, a failure and an asset not found", as
   await passFirstAsset();
   company.server.clock.advanceMinutes(1);
   await scanLabel(phone, "EXT-002");
-  await pressControl("Failed");
+  await openSurveyForm("Failed");
   await enterText("Notes", "No pressure");
   await pressControl("Save");
   await pressControl("1 left");

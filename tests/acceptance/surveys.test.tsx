@@ -5,6 +5,7 @@ import { enterText, openAppAs, openDrawerEntry, pressControl } from "../support/
 import { createCompany } from "../support/company";
 import { fetchItems, postSurvey } from "../support/field";
 import { createAsset } from "../support/records";
+import { openSurveyForm } from "../support/surveyForm";
 
 let company;
 let asset;
@@ -22,7 +23,7 @@ async function openAssetAs(member) {
 }
 
 async function startSurvey() {
-  await pressControl("New survey");
+  await openSurveyForm("New survey");
   await pressControl("Fair");
 }
 
