@@ -5,7 +5,7 @@ import { calculateEventHash, CHAIN_START, type ChainPosition } from "./auditChai
 import { cacheStatement, type Database } from "./database";
 import { iterateRows } from "./paging";
 
-export interface ChainVerification {
+interface ChainVerification {
   isChainValid: boolean;
   /** Sequence number of the last event that verified; in an invalid chain, the next one is the first faulty event. */
   eventCount: number;

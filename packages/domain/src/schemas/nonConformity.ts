@@ -10,7 +10,7 @@ import {
   versionedRequestSchema,
 } from "./common";
 
-export const nonConformityStatusSchema = z.enum(["open", "closed"]);
+const nonConformityStatusSchema = z.enum(["open", "closed"]);
 export type NonConformityStatus = z.infer<typeof nonConformityStatusSchema>;
 
 export const severitySchema = z.enum(["low", "medium", "high"]);

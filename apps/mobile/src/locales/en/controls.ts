@@ -32,7 +32,7 @@ export const controls = {
   },
   riskMap: {
     title: "Risk map",
-    summary: "Offence families assessed: {{assessedCount}} of {{totalCount}}",
+    summary: "Families assessed: {{assessedCount}} of {{totalCount}}",
     introduction: "The processes in which each family of offences could be committed (art. 6(2)(a)).",
     catalogNotice:
       "An AI model compiled this list of offences from unofficial sources, and no lawyer has reviewed it. Processes of modules that are turned off are not counted.",

@@ -5,7 +5,7 @@ import { ACTIVITY_COLUMNS } from "./columns";
 import type { ExportContext } from "./exportContext";
 import { createSupervisorySummary, MAX_LISTED_COUNT, type SupervisorySummary } from "../supervisory/summary";
 
-export interface ListSummary<Item> {
+interface ListSummary<Item> {
   countByStatusName: Map<string, number>;
   /** The last `MAX_LISTED_COUNT` of the items that the report lists, newest first. */
   latestItems: Item[];

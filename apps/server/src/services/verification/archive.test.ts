@@ -94,7 +94,7 @@ it("detects a changed evidence file whose checksum was rewritten", async () => {
 });
 
 it("detects an evidence file that was removed with its checksum", async () => {
-  delete entries[FILE_PATH];
+  Reflect.deleteProperty(entries, FILE_PATH);
   rewriteChecksums();
 
   expect(await listFaults()).toEqual([`the file of attachmentId=${ATTACHMENT_ID} is missing`]);
