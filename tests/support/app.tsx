@@ -27,7 +27,7 @@ export async function enterText(label, text) {
 }
 
 export async function setSwitch(label, isOn) {
-  const control = await screen.findByRole("switch", { name: label });
+  const control = await screen.findByLabelText(label);
   await act(async () => void fireEvent(control, "valueChange", isOn));
 }
 

@@ -1,5 +1,4 @@
-import { notifyManager } from "@tanstack/react-query";
-import { act, configure } from "@testing-library/react-native";
+import { configure } from "@testing-library/react-native";
 import { Platform, ReactNativeVersion } from "react-native";
 
 // The mocks that these native libraries ship for Jest.
@@ -10,8 +9,10 @@ jest.mock(
 );
 jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"));
 
-// Query results arrive on a timer, which can fire between two steps of a test.
-notifyManager.setNotifyFunction((notify) => void act(notify));
+// The app runs on real timers against a live server, so it also renders between a test's steps, outside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // The timeout bounds a failing wait; a passing one returns as soon as its condition holds.
 configure({ asyncUtilTimeout: 20_000 });
@@ -21,3 +22,4 @@ Object.assign(Platform.constants.reactNativeVersion, {
   major: ReactNativeVersion.major,
   minor: ReactNativeVersion.minor,
 });
+Object.assign(Platform.constants, { isDisableAnimations: true });
