@@ -42,6 +42,7 @@ CREATE TABLE `activities` (
 CREATE INDEX `activities_sequence` ON `activities` (`org_id`,`sequence`);--> statement-breakpoint
 CREATE INDEX `activities_due_date` ON `activities` (`org_id`,`due_date`,`id`);--> statement-breakpoint
 CREATE INDEX `activities_status` ON `activities` (`org_id`,`status`,`due_date`,`id`);--> statement-breakpoint
+CREATE INDEX `activities_assignee` ON `activities` (`org_id`,`assignee_id`,`due_date`,`id`);--> statement-breakpoint
 CREATE INDEX `activities_site` ON `activities` (`site_id`,`completed_at`);--> statement-breakpoint
 CREATE INDEX `activities_process` ON `activities` (`process_id`,`assignee_id`);--> statement-breakpoint
 CREATE TABLE `approval_requests` (
@@ -96,6 +97,7 @@ CREATE TABLE `assets` (
 --> statement-breakpoint
 CREATE INDEX `assets_sequence` ON `assets` (`org_id`,`sequence`);--> statement-breakpoint
 CREATE INDEX `assets_code` ON `assets` (`site_id`,`normalized_code`);--> statement-breakpoint
+CREATE INDEX `assets_last_survey` ON `assets` (`last_survey_id`);--> statement-breakpoint
 CREATE TABLE `attachments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`org_id` text NOT NULL,
@@ -136,7 +138,7 @@ CREATE UNIQUE INDEX `audit_events_sequence` ON `audit_events` (`org_id`,`sequenc
 CREATE INDEX `audit_events_entity` ON `audit_events` (`entity_id`,`sequence`);--> statement-breakpoint
 CREATE INDEX `audit_events_supervisory` ON `audit_events` (`org_id`,`sequence`) WHERE (case entity_type
   when 'activity' then action in ('mark_overdue', 'cancel')
-    or (action = 'update' and instr(diff, '"dueDate":') > 0)
+    or (action = 'update' and (instr(diff, '"dueDate":') > 0 or instr(diff, '"recurrence":') > 0 or instr(diff, '"intervalMonths":') > 0))
     or (action = 'complete' and instr(diff, '"isOnTimeByDeviceClockOnly":') > 0)
   when 'approval_request' then action in ('reject', 'refuse_self_approval', 'refuse_over_limit_approval')
   else entity_type in ('non_conformity', 'process', 'member', 'module', 'offense_exclusion') end);--> statement-breakpoint
@@ -446,7 +448,7 @@ CREATE TABLE `surveys` (
 	FOREIGN KEY (`activity_id`) REFERENCES `activities`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `surveys_sequence` ON `surveys` (`org_id`,`sequence`);--> statement-breakpoint
+CREATE INDEX `surveys_sequence` ON `surveys` (`org_id`,`sequence`,`id`,`activity_id`);--> statement-breakpoint
 CREATE INDEX `surveys_taken_at` ON `surveys` (`org_id`,`taken_at`);--> statement-breakpoint
 CREATE INDEX `surveys_asset` ON `surveys` (`asset_id`,`taken_at`,`id`);--> statement-breakpoint
 CREATE INDEX `surveys_activity` ON `surveys` (`activity_id`,`taken_at`,`id`);--> statement-breakpoint
