@@ -1,6 +1,6 @@
 // The expected status of each valid request, written from the role matrix and never from the permission table.
 // The operator is the assignee of the fixture's activities. `unrelated` is another operator, in a unit without sites;
-// `foreign` is the admin of another organization, who acts in their own.
+// `foreign` is the admin of another organization, who acts in their own. The officer made the approval request.
 const ACCESS_TABLE = `
   request                                        | admin | officer | approver | operator | auditor | unrelated | foreign
   POST /auth/change-password                     | 200   | 200     | 200      | 200      | 200     | 200       | 200
@@ -19,6 +19,7 @@ const ACCESS_TABLE = `
   DELETE /members/{id}                           | 200   | 403     | 403      | 403      | 403     | 403       | 404
   POST /members/{id}/resend-invitation           | 200   | 403     | 403      | 403      | 403     | 403       | 404
   POST /members/{id}/reassign                    | 200   | 200     | 403      | 403      | 403     | 403       | 404
+  POST /members/{id}/reassign officer's request  | 200   | 403     | 403      | 403      | 403     | 403       | 404
   PUT /modules/{key}                             | 200   | 403     | 403      | 403      | 403     | 403       | 200
   POST /process-templates                        | 200   | 403     | 403      | 403      | 403     | 403       | 404
   PATCH /process-templates/{id}                  | 200   | 403     | 403      | 403      | 403     | 403       | 404
@@ -51,7 +52,7 @@ const ACCESS_TABLE = `
   POST /approval-requests/{id}/approve           | 403   | 403     | 200      | 403      | 403     | 403       | 404
   POST /approval-requests/{id}/reject            | 403   | 403     | 200      | 403      | 403     | 403       | 404
   POST /approval-requests/{id}/withdraw          | 403   | 200     | 403      | 403      | 403     | 403       | 404
-  POST /approval-requests/{id}/reassign          | 200   | 200     | 403      | 403      | 403     | 403       | 404
+  POST /approval-requests/{id}/reassign          | 200   | 403     | 403      | 403      | 403     | 403       | 404
   POST /delegations                              | 200   | 200     | 200      | 403      | 403     | 403       | 404
   DELETE /delegations/{id}                       | 200   | 200     | 200      | 403      | 403     | 403       | 404
 

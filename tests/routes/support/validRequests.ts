@@ -151,8 +151,10 @@ export const REQUEST_BUILDERS = {
   "PATCH /members/{id} admin's approval limit": ({ admin }) => buildUpdate(admin, { approvalLimitCents: 100 }),
   "DELETE /members/{id}": ({ invitedMember }) => buildArchive(invitedMember),
   "POST /members/{id}/resend-invitation": ({ invitedMember }) => buildUpdate(invitedMember),
-  "POST /members/{id}/reassign": ({ approver, officer, secondApprover }) =>
-    buildUpdate(approver, { assigneeId: officer.id, ownerId: officer.id, approverId: secondApprover.id }),
+  "POST /members/{id}/reassign": ({ approver, officer }) =>
+    buildUpdate(approver, { assigneeId: officer.id, ownerId: officer.id }),
+  "POST /members/{id}/reassign officer's request": ({ approver, secondApprover }) =>
+    buildUpdate(approver, { approverId: secondApprover.id }),
   "PUT /modules/{key}": () => ({ params: { key: "fire_safety" }, body: { enabled: false } }),
   "POST /process-templates": (company) => ({ body: { id, ...buildTemplateFields(company) } }),
   "PATCH /process-templates/{id}": (company) => buildUpdate(company.template, buildTemplateFields(company)),

@@ -1,11 +1,10 @@
-import { existsSync } from "node:fs";
-
 import type { Command } from "commander";
 import { z } from "zod";
 
 import type { CommandEnvironment } from "./environment";
 import { openReadOnlyDatabase } from "../core/database";
 import { getDatabasePath, openFileStorage } from "../core/dataDirectory";
+import { assertDatabaseExists } from "../services/backup/files";
 import { verifyArchive } from "../services/verification/archive";
 import { verifyDatabase } from "../services/verification/database";
 import type { VerificationReport } from "../services/verification/trail";
@@ -23,9 +22,7 @@ async function verifyDataDirectory(
   { dataDirectory, migrationsDirectory }: CommandEnvironment,
   headHash: string | undefined,
 ): Promise<VerificationReport> {
-  if (!existsSync(getDatabasePath(dataDirectory))) {
-    throw new Error(`DATA_DIRECTORY=${dataDirectory} holds no database`);
-  }
+  assertDatabaseExists(dataDirectory);
   const database = openReadOnlyDatabase(getDatabasePath(dataDirectory), migrationsDirectory);
   try {
     return await verifyDatabase({ database, fileStorage: openFileStorage(dataDirectory) }, headHash);

@@ -1,22 +1,22 @@
 import {
   assertAssetArchivable,
   assertAssetCodeUnique,
-  assertCurrentVersion,
-  assertNotArchived,
   buildNewAsset,
   getAssetChanges,
   isActivityFinished,
-  normalizeAssetCategory,
-  type Activity,
   type Asset,
   type CreateAssetRequest,
   type NewRecord,
   type UpdateAssetRequest,
 } from "@ottempera/domain";
+import { and, eq } from "drizzle-orm";
 
 import type { AuditedContext } from "../core/context";
-import { getRecord, getUnarchivedRecord, listRecords } from "../core/recordQueries";
+import { getEditableRecord } from "../core/editableRecord";
+import { getUnarchivedRecord, listRecords } from "../core/recordQueries";
+import { getRecordColumns } from "../core/recordTables";
 import { archiveRecord, insertRecord, updateRecord } from "../core/recordWrites";
+import { activities } from "../models";
 
 function assertSiteAcceptsAsset(context: AuditedContext, asset: NewRecord<Asset>): void {
   const site = getUnarchivedRecord(context, "sites", asset.siteId);
@@ -24,39 +24,34 @@ function assertSiteAcceptsAsset(context: AuditedContext, asset: NewRecord<Asset>
   assertAssetCodeUnique(asset, assetsWithCode);
 }
 
-function listUnfinishedActivities(context: AuditedContext, assetId: string): Activity[] {
-  return listRecords(context, "activities", { assetId }).filter((activity) => !isActivityFinished(activity));
-}
-
-function getEditableAsset(context: AuditedContext, assetId: string, version: number): Asset {
-  const asset = getRecord(context, "assets", assetId);
-  assertCurrentVersion(asset, version);
-  assertNotArchived(asset);
-  return asset;
+/** Activities of disabled modules move too, or they would return at a site that no longer has the asset. */
+function moveUnfinishedActivities(context: AuditedContext, asset: Asset, siteId: string): void {
+  const isOnAsset = and(eq(activities.siteId, asset.siteId), eq(activities.assetId, asset.id));
+  const assetActivities = context.database.select(getRecordColumns(activities)).from(activities).where(isOnAsset).all();
+  for (const activity of assetActivities.filter((candidate) => !isActivityFinished(candidate))) {
+    updateRecord(context, "activities", activity, { siteId }, { raisesVersion: false });
+  }
 }
 
 export function createAsset(context: AuditedContext, request: CreateAssetRequest): Asset {
-  const asset = buildNewAsset({ ...request, category: normalizeAssetCategory(request.category) }, context.now);
+  const asset = buildNewAsset(request, context.now);
   assertSiteAcceptsAsset(context, asset);
   return insertRecord(context, "assets", asset);
 }
 
-/** An asset that moves to another site takes its unfinished activities with it. */
 export function updateAsset(context: AuditedContext, assetId: string, { version, ...edit }: UpdateAssetRequest): Asset {
-  const asset = getEditableAsset(context, assetId, version);
-  const category = normalizeAssetCategory(edit.category ?? asset.category);
-  const changes = getAssetChanges(asset, { ...edit, category }, context.now);
+  const asset = getEditableRecord(context, "assets", assetId, version);
+  const changes = getAssetChanges(asset, edit, context.now);
   assertSiteAcceptsAsset(context, { ...asset, ...changes });
   if (changes.siteId !== undefined) {
-    for (const activity of listUnfinishedActivities(context, assetId)) {
-      updateRecord(context, "activities", activity, { siteId: changes.siteId }, { raisesVersion: false });
-    }
+    moveUnfinishedActivities(context, asset, changes.siteId);
   }
   return updateRecord(context, "assets", asset, changes);
 }
 
 export function archiveAsset(context: AuditedContext, assetId: string, version: number): Asset {
-  const asset = getEditableAsset(context, assetId, version);
-  assertAssetArchivable(asset, listUnfinishedActivities(context, assetId).length);
+  const asset = getEditableRecord(context, "assets", assetId, version);
+  const assetActivities = listRecords(context, "activities", { siteId: asset.siteId, assetId });
+  assertAssetArchivable(asset, assetActivities.filter((activity) => !isActivityFinished(activity)).length);
   return archiveRecord(context, "assets", asset);
 }

@@ -1,9 +1,9 @@
 import {
   assertCurrentVersion,
   assertValidDelegate,
-  assertValidDelegationPeriod,
   findRevocationError,
   getCalendarDate,
+  resolveDelegationPeriod,
   type CreateDelegationRequest,
   type Delegation,
 } from "@ottempera/domain";
@@ -19,8 +19,8 @@ export function createDelegation(context: WriteContext, request: CreateDelegatio
   const delegate = getRecord(context, "members", request.delegateId);
   const today = getCalendarDate(context.now, context.organization.timeZone);
   assertValidDelegate(context.member, delegate);
-  assertValidDelegationPeriod(request, listRecords(context, "delegations", { delegatorId }), today);
-  const delegation = insertRecord(context, "delegations", { ...request, delegatorId });
+  const period = resolveDelegationPeriod(request, listRecords(context, "delegations", { delegatorId }), today);
+  const delegation = insertRecord(context, "delegations", { ...request, ...period, delegatorId });
   queueMail(context, delegate, buildDelegationMail(delegation, context.member));
   return delegation;
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 
 import {
-  assertCurrentVersion,
   buildNewProcessTemplate,
   getProcessTemplateChanges,
   type CreateProcessTemplateRequest,
@@ -11,7 +10,7 @@ import {
 
 import { assertProcessReferences } from "./processes/references";
 import type { WriteContext } from "../core/context";
-import { getUnarchivedRecord } from "../core/recordQueries";
+import { getEditableRecord } from "../core/editableRecord";
 import { archiveRecord, insertRecord, updateRecord } from "../core/recordWrites";
 
 export function createProcessTemplate(context: WriteContext, request: CreateProcessTemplateRequest): ProcessTemplate {
@@ -26,15 +25,13 @@ export function updateProcessTemplate(
   templateId: string,
   { version, ...edit }: UpdateProcessTemplateRequest,
 ): ProcessTemplate {
-  const template = getUnarchivedRecord(context, "processTemplates", templateId);
-  assertCurrentVersion(template, version);
+  const template = getEditableRecord(context, "processTemplates", templateId, version);
   const changes = getProcessTemplateChanges(template, edit, context.organization.language, randomUUID);
   assertProcessReferences(context, changes);
   return updateRecord(context, "processTemplates", template, changes);
 }
 
 export function archiveProcessTemplate(context: WriteContext, templateId: string, version: number): ProcessTemplate {
-  const template = getUnarchivedRecord(context, "processTemplates", templateId);
-  assertCurrentVersion(template, version);
+  const template = getEditableRecord(context, "processTemplates", templateId, version);
   return archiveRecord(context, "processTemplates", template);
 }

@@ -1,5 +1,4 @@
 import {
-  assertCurrentVersion,
   assertOffenseExcludable,
   buildRiskMap,
   getRiskMapEntry,
@@ -12,7 +11,8 @@ import {
 import { sql } from "drizzle-orm";
 
 import type { OrganizationContext, WriteContext } from "../core/context";
-import { getUnarchivedRecord, listRecords } from "../core/recordQueries";
+import { getEditableRecord } from "../core/editableRecord";
+import { listRecords } from "../core/recordQueries";
 import { archiveRecord, insertRecord } from "../core/recordWrites";
 import { getEnabledModuleCondition } from "../core/scope";
 import { processes } from "../models";
@@ -36,7 +36,6 @@ export function createOffenseExclusion(
 }
 
 export function archiveOffenseExclusion(context: WriteContext, exclusionId: string, version: number): OffenseExclusion {
-  const exclusion = getUnarchivedRecord(context, "offenseExclusions", exclusionId);
-  assertCurrentVersion(exclusion, version);
+  const exclusion = getEditableRecord(context, "offenseExclusions", exclusionId, version);
   return archiveRecord(context, "offenseExclusions", exclusion);
 }

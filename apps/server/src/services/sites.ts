@@ -1,9 +1,8 @@
 import {
-  assertCurrentVersion,
-  assertNotArchived,
   assertSiteArchivable,
   assertUnitInScope,
   buildNewSite,
+  getRootUnit,
   isActivityFinished,
   type CreateSiteRequest,
   type Site,
@@ -11,7 +10,8 @@ import {
 } from "@ottempera/domain";
 
 import type { AuditedContext } from "../core/context";
-import { getRecord, getUnarchivedRecord, listRecords } from "../core/recordQueries";
+import { getEditableRecord } from "../core/editableRecord";
+import { getUnarchivedRecord, listRecords } from "../core/recordQueries";
 import { archiveRecord, insertRecord, updateRecord } from "../core/recordWrites";
 
 function assertUnitWritable(context: AuditedContext, unitId: string): void {
@@ -23,18 +23,7 @@ function assertUnitWritable(context: AuditedContext, unitId: string): void {
 
 /** Returns the caller's unit, or the root unit when the command line acts. */
 function getDefaultUnitId(context: AuditedContext): string {
-  const unitId = context.member?.unitId ?? listRecords(context, "units", { parentId: null })[0]?.id;
-  if (unitId === undefined) {
-    throw new Error(`orgId=${context.organization.id} has no root unit`);
-  }
-  return unitId;
-}
-
-function getEditableSite(context: AuditedContext, siteId: string, version: number): Site {
-  const site = getRecord(context, "sites", siteId);
-  assertCurrentVersion(site, version);
-  assertNotArchived(site);
-  return site;
+  return context.member?.unitId ?? getRootUnit(listRecords(context, "units")).id;
 }
 
 export function createSite(context: AuditedContext, request: CreateSiteRequest): Site {
@@ -44,7 +33,7 @@ export function createSite(context: AuditedContext, request: CreateSiteRequest):
 }
 
 export function updateSite(context: AuditedContext, siteId: string, { version, ...edit }: UpdateSiteRequest): Site {
-  const site = getEditableSite(context, siteId, version);
+  const site = getEditableRecord(context, "sites", siteId, version);
   if (edit.unitId !== undefined) {
     assertUnitWritable(context, edit.unitId);
   }
@@ -52,7 +41,7 @@ export function updateSite(context: AuditedContext, siteId: string, { version, .
 }
 
 export function archiveSite(context: AuditedContext, siteId: string, version: number): Site {
-  const site = getEditableSite(context, siteId, version);
+  const site = getEditableRecord(context, "sites", siteId, version);
   const activities = listRecords(context, "activities", { siteId }).filter((activity) => !isActivityFinished(activity));
   assertSiteArchivable(site, listRecords(context, "assets", { siteId }).length, activities.length);
   return archiveRecord(context, "sites", site);

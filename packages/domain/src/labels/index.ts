@@ -1,5 +1,14 @@
 export * from "./auditSentence";
 export * from "./fieldChanges";
 export { isInternalField } from "./fields";
-export { formatMoney, formatSector, getRecordName, type FormatContext, type NamedCollection } from "./valueFormatters";
+export {
+  formatDate,
+  formatMoney,
+  formatMonth,
+  formatTimestamp,
+  formatSector,
+  getRecordName,
+  type FormatContext,
+  type NamedCollection,
+} from "./valueFormatters";
 export * from "./values";

@@ -78,12 +78,22 @@ export function formatFileSize(byteCount: number, context: LanguageContext): str
   return `${formatNumber(Math.ceil(byteCount / 1024), context)} KB`;
 }
 
-export function formatDate(date: CalendarDate, { language, impliedYear }: FormatContext): string {
+export function formatDate(
+  date: CalendarDate,
+  { language, impliedYear }: Pick<FormatContext, "language" | "impliedYear">,
+): string {
   const pattern = date.slice(0, 4) === impliedYear ? "d MMM" : "d MMM yyyy";
   return format(parseISO(date), pattern, { locale: LOCALE_BY_LANGUAGE[language] });
 }
 
-export function formatTimestamp(timestamp: Timestamp, { language, timeZone }: FormatContext): string {
+export function formatMonth(date: CalendarDate, { language }: LanguageContext): string {
+  return format(parseISO(date), "MMM", { locale: LOCALE_BY_LANGUAGE[language] });
+}
+
+export function formatTimestamp(
+  timestamp: Timestamp,
+  { language, timeZone }: Pick<FormatContext, "language" | "timeZone">,
+): string {
   return formatInTimeZone(timestamp, timeZone, "d MMM yyyy, HH:mm", { locale: LOCALE_BY_LANGUAGE[language] });
 }
 

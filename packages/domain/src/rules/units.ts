@@ -1,5 +1,6 @@
-// Both functions end on a cycle, which a device's cache has when a queued move meets another admin's opposite move.
-import type { OrgUnit } from "../schemas";
+// Both traversals end on a cycle, which a device's cache has when a queued move meets another admin's opposite move.
+import type { Member, OrgUnit } from "../schemas";
+import { hasPermission } from "./permissions";
 
 type UnitLink = Pick<OrgUnit, "id" | "parentId">;
 
@@ -19,4 +20,9 @@ export function listSubtreeUnitIds(units: UnitLink[], unitId: string): string[] 
   const otherUnits = units.filter((unit) => unit.id !== unitId);
   const children = otherUnits.filter((unit) => unit.parentId === unitId);
   return [unitId, ...children.flatMap((child) => listSubtreeUnitIds(otherUnits, child.id))];
+}
+
+/** Returns true when `member` can see the sites of `unitId`. */
+export function isUnitInScope(member: Member, unitId: string, units: UnitLink[]): boolean {
+  return hasPermission(member.role, "records.readAll") || listAncestorUnitIds(units, unitId).includes(member.unitId);
 }

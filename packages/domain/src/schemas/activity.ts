@@ -3,6 +3,7 @@ import { z } from "zod";
 import {
   baseRecordSchema,
   calendarDateSchema,
+  hasUniqueValues,
   idSchema,
   nameSchema,
   pageQuerySchema,
@@ -41,7 +42,7 @@ export type ChecklistItem = z.infer<typeof checklistItemSchema>;
 const checklistSchema = z
   .array(checklistItemSchema)
   .max(MAX_CHECKLIST_ITEMS)
-  .refine((items) => new Set(items.map((item) => item.id)).size === items.length, { error: "item ids must be unique" });
+  .refine((items) => hasUniqueValues(items.map((item) => item.id)), { error: "item ids must be unique" });
 
 const editableFieldsSchema = z.object({
   title: titleSchema,

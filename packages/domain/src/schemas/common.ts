@@ -7,6 +7,10 @@ function hasSupportedYear(isoDate: string): boolean {
   return isoDate >= "1900" && isoDate < "2200";
 }
 
+export function hasUniqueValues(values: string[]): boolean {
+  return new Set(values).size === values.length;
+}
+
 const yearRangeError = { error: "year must be from 1900 to 2199" };
 
 /** UUIDs compare without regard to case; stored ids are lower case. */

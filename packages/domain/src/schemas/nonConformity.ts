@@ -73,3 +73,9 @@ export const closeNonConformitySchema = versionedRequestSchema.extend({
   disciplinaryNote: requiredTextSchema.optional(),
 });
 export type CloseNonConformityRequest = z.infer<typeof closeNonConformitySchema>;
+
+/** What the API accepts: `status: "closed"` closes the non-conformity, without a disciplinary decision. */
+export const patchNonConformitySchema = updateNonConformitySchema.extend({
+  status: nonConformityStatusSchema.optional(),
+});
+export type PatchNonConformityRequest = z.infer<typeof patchNonConformitySchema>;

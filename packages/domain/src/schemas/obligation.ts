@@ -1,6 +1,14 @@
 import { z } from "zod";
 
-import { baseRecordSchema, calendarDateSchema, idSchema, keySchema, nameSchema, requiredTextSchema } from "./common";
+import {
+  baseRecordSchema,
+  calendarDateSchema,
+  hasUniqueValues,
+  idSchema,
+  keySchema,
+  nameSchema,
+  requiredTextSchema,
+} from "./common";
 import { MAX_CHECKLIST_ITEMS } from "./limits";
 
 export const MAX_ADOPTION_SUBJECTS = 500;
@@ -49,7 +57,7 @@ export const adoptObligationSchema = z.object({
   checklistItemIds: z
     .array(idSchema)
     .max(MAX_CHECKLIST_ITEMS)
-    .refine((ids) => new Set(ids).size === ids.length, { error: "checklistItemIds must be unique" })
+    .refine(hasUniqueValues, { error: "checklistItemIds must be unique" })
     .optional(),
 });
 export type AdoptObligationRequest = z.infer<typeof adoptObligationSchema>;

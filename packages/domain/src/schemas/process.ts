@@ -3,6 +3,7 @@ import { z } from "zod";
 import {
   baseRecordSchema,
   centsSchema,
+  hasUniqueValues,
   idSchema,
   keySchema,
   nameSchema,
@@ -12,10 +13,6 @@ import {
   versionedRequestSchema,
 } from "./common";
 import { MAX_PROCESS_STEPS } from "./limits";
-
-function hasUniqueValues(values: string[]): boolean {
-  return new Set(values).size === values.length;
-}
 
 const duplicateError = { error: "values must be unique" };
 
@@ -96,3 +93,9 @@ export const updateProcessSchema = versionedRequestSchema.extend({
   status: createProcessSchema.shape.status,
 });
 export type UpdateProcessRequest = z.infer<typeof updateProcessSchema>;
+
+/** What the API accepts: `status: "archived"` archives the process, as DELETE does. */
+export const patchProcessSchema = updateProcessSchema.extend({
+  status: processStatusSchema.exclude(["pending_approval"]).optional(),
+});
+export type PatchProcessRequest = z.infer<typeof patchProcessSchema>;

@@ -79,14 +79,43 @@ describe("reassignment", () => {
     const request = await createPendingRequest(company);
     const { id: approverId } = await company.addMember("approver");
 
-    expect((await sendAction(company.officer, "reassign", request, { approverId })).body.approverId).toBe(approverId);
+    expect((await sendAction(company.admin, "reassign", request, { approverId })).body.approverId).toBe(approverId);
   });
 
   it("routes the request again when no approver is chosen", async () => {
-    const request = await createPendingRequest(company);
+    const request = await createPendingRequest(company, {}, company.admin);
     const secondApprover = await company.addMember("approver");
 
     expect((await sendAction(company.officer, "reassign", request)).body.approverId).toBe(secondApprover.id);
+  });
+
+  it.each([
+    ["requester", "admin"],
+    ["owner", "officer"],
+  ])("refuses the %s while the approver is eligible", async (_description, role) => {
+    const request = await createPendingRequest(company, { ownerId: company.officer.id }, company.admin);
+    const { id: approverId } = await company.addMember("approver");
+
+    expect((await sendAction(company[role], "reassign", request, { approverId })).body.code).toBe(
+      "own_request_reassignment_forbidden",
+    );
+  });
+
+  it("refuses the requester who moves all the requests of the eligible approver", async () => {
+    await createPendingRequest(company);
+    const { id: approverId } = await company.addMember("approver");
+
+    const response = await company.officer.post(`/members/${company.approver.id}/reassign`, { version: 1, approverId });
+
+    expect(response.body.code).toBe("own_request_reassignment_forbidden");
+  });
+
+  it("lets the requester replace a deactivated approver", async () => {
+    const request = await createPendingRequest(company);
+    const { id: approverId } = await company.addMember("approver");
+    await updateMemberAsAdmin(company, company.approver, { active: false });
+
+    expect((await sendAction(company.officer, "reassign", request, { approverId })).body.approverId).toBe(approverId);
   });
 
   it("refuses an admin who takes a step of another role", async () => {

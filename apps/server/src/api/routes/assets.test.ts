@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, it } from "vitest";
 
 import { createCompany } from "../../../../../tests/support/company";
+import { postSurvey } from "../../../../../tests/support/field";
 import { fetchRecord } from "../../../../../tests/support/field";
 import { createActivity, createAsset, createSite, createUnit } from "../../../../../tests/support/records";
 
@@ -102,4 +103,13 @@ it("refuses to archive an asset with an unfinished activity", async () => {
   const response = await company.officer.delete(`/assets/${asset.id}?version=1`);
 
   expect(response).toMatchObject({ status: 422, body: { code: "asset_has_activities", details: { count: 1 } } });
+});
+
+it("keeps the condition that a survey found when an earlier edit arrives", async () => {
+  const asset = await createAsset(company);
+  await postSurvey(company.operator, asset, { condition: "out_of_service" });
+
+  const { body } = await company.officer.patch(`/assets/${asset.id}`, { version: 1, condition: "fair", name: "CO2" });
+
+  expect(body).toMatchObject({ condition: "out_of_service", name: "CO2" });
 });

@@ -22,10 +22,16 @@ describe("creation", () => {
   });
 
   it.each([
-    ["starts in the past", { startDate: "2027-01-14" }],
+    ["has ended", { startDate: "2027-01-10", endDate: "2027-01-14" }],
     ["ends before it starts", { startDate: "2027-01-21", endDate: "2027-01-20" }],
   ])("refuses a period that %s", async (_name, period) => {
     expect((await sendDelegation(company.approver, company.admin, period)).body.code).toBe("delegation_period_invalid");
+  });
+
+  it("starts a backdated period today", async () => {
+    const response = await sendDelegation(company.approver, company.admin, { startDate: "2027-01-14" });
+
+    expect(response.body.startDate).toBe("2027-01-15");
   });
 
   it("refuses a second substitute on the same day", async () => {

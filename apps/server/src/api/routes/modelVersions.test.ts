@@ -164,3 +164,12 @@ describe("the review activity", () => {
     expect(await listOpenActivities()).toMatchObject([{ assigneeId: company.admin.id }]);
   });
 });
+
+it("refuses another PDF for an acknowledged version", async () => {
+  const modelVersion = await createModelVersion(company);
+  await postAcknowledgement(company.operator, modelVersion);
+
+  const response = await company.admin.uploadAttachment("model_version", modelVersion.id);
+
+  expect(response.body.code).toBe("model_version_acknowledged");
+});

@@ -11,7 +11,8 @@ import {
   postClosing,
   postNonConformity,
 } from "../../../../../tests/support/controls";
-import { createActivity, createAsset, createProcess } from "../../../../../tests/support/records";
+import { createRound, postSurvey } from "../../../../../tests/support/field";
+import { createActivity, createAsset, createProcess, switchModule } from "../../../../../tests/support/records";
 
 const SANCTION = { disciplinaryOutcome: "sanction_applied", disciplinaryNote: "Written warning" };
 
@@ -145,12 +146,6 @@ describe("closing", () => {
     });
   });
 
-  it("cannot be done by a direct status update", async () => {
-    expect(
-      (await patchNonConformity(company.admin, await createNonConformity(company), { status: "closed" })).status,
-    ).toBe(400);
-  });
-
   it("conflicts when the corrective action changed after the closer read it", async () => {
     const nonConformity = await createCorrectedNonConformity(company);
     await patchNonConformity(company.operator, nonConformity, { correctiveAction: "Nothing done" });
@@ -223,4 +218,46 @@ describe("a violation of the model", () => {
 
     expect(response.body.serverRecord).toMatchObject({ status: "closed", disciplinaryNote: null });
   });
+});
+
+describe("an update that sets status=closed", () => {
+  it("closes the non-conformity", async () => {
+    const nonConformity = await createCorrectedNonConformity(company);
+
+    const { body } = await patchNonConformity(company.officer, nonConformity, { status: "closed" });
+
+    expect(body).toMatchObject({ status: "closed", closedBy: company.officer.id });
+  });
+
+  it("is refused without a corrective action", async () => {
+    const { body } = await patchNonConformity(company.admin, await createNonConformity(company), { status: "closed" });
+
+    expect(body.code).toBe("corrective_action_required");
+  });
+
+  it("is refused to the operator who is the assignee", async () => {
+    const nonConformity = await createCorrectedNonConformity(company);
+
+    expect((await patchNonConformity(company.operator, nonConformity, { status: "closed" })).body.code).toBe(
+      "forbidden",
+    );
+  });
+
+  it("is refused for a violation of the model", async () => {
+    const nonConformity = await createCorrectedNonConformity(company, { isModelViolation: true });
+
+    const { body } = await patchNonConformity(company.admin, nonConformity, { status: "closed" });
+
+    expect(body.code).toBe("disciplinary_outcome_required");
+  });
+});
+
+it("refuses a report on the result of a round whose module is disabled, which would hide it", async () => {
+  await switchModule(company, "fire_safety", true);
+  const process = await createProcess(company, { moduleKey: "fire_safety" });
+  const { assets, round } = await createRound(company, 1, { processId: process.id });
+  const { body: survey } = await postSurvey(company.operator, assets[0], { activityId: round.id, result: "passed" });
+  await switchModule(company, "fire_safety", false);
+
+  expect((await postNonConformity(company.operator, { surveyId: survey.id })).body.code).toBe("module_disabled");
 });

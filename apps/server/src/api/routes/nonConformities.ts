@@ -3,11 +3,11 @@ import {
   createNonConformitySchema,
   idParamsSchema,
   nonConformitySchema,
-  updateNonConformitySchema,
+  patchNonConformitySchema,
 } from "@ottempera/domain";
 
 import { createNonConformity } from "../../services/nonConformities/opening";
-import { closeNonConformity, getNonConformity, updateNonConformity } from "../../services/nonConformities/resolution";
+import { closeNonConformity, getNonConformity, patchNonConformity } from "../../services/nonConformities/resolution";
 import type { ApiInstance } from "../types";
 import { runWrite } from "../write";
 
@@ -39,11 +39,11 @@ export function registerNonConformityRoutes(app: ApiInstance): void {
       schema: {
         summary: "Update a non-conformity or record its corrective action",
         params: idParamsSchema,
-        body: updateNonConformitySchema,
+        body: patchNonConformitySchema,
         response,
       },
     },
-    (request) => runWrite(request, (context) => updateNonConformity(context, request.params.id, request.body)),
+    (request) => runWrite(request, (context) => patchNonConformity(context, request.params.id, request.body)),
   );
 
   app.post(

@@ -11,7 +11,7 @@ import {
   updateMemberAsAdmin,
 } from "../../../../../tests/support/approvals";
 import { createCompany } from "../../../../../tests/support/company";
-import { createProcess, createUnit } from "../../../../../tests/support/records";
+import { createActivity, createProcess, createUnit } from "../../../../../tests/support/records";
 
 let company;
 
@@ -151,5 +151,35 @@ describe("financial controls", () => {
     const process = await createProcess(company);
 
     expect((await sendProcessUpdate(company.admin, process, { amountCents: 1 })).body.status).toBe("draft");
+  });
+});
+
+describe("completing an activity", () => {
+  async function completeNewActivity(process) {
+    const { id } = await createActivity(company, { processId: process.id });
+    return (await company.admin.post(`/activities/${id}/complete`, { version: 1 })).body;
+  }
+
+  it.each([
+    { type: "administrative", amountCents: 1 },
+    { type: "legal_obligation", amountCents: 1 },
+    { type: "administrative", offenseKeys: ["tax"], protocol: "Two quotes" },
+  ])("is refused while %j awaits approval", async (fields) => {
+    const { processId } = await createPendingRequest(company, { ...fields, steps: TWO_APPROVAL_STEPS });
+
+    expect((await completeNewActivity({ id: processId })).code).toBe("process_not_active");
+  });
+
+  it("succeeds once the amount is approved", async () => {
+    await updateMemberAsAdmin(company, company.approver, { approvalLimitCents: 1 });
+    const fields = { type: "administrative", amountCents: 1, steps: TWO_APPROVAL_STEPS.slice(1) };
+
+    expect((await completeNewActivity(await createApprovedProcess(company, fields))).status).toBe("done");
+  });
+
+  it("succeeds in a draft that no control applies to", async () => {
+    const process = await createProcess(company, { offenseKeys: ["environmental"], status: "draft" });
+
+    expect((await completeNewActivity(process)).status).toBe("done");
   });
 });

@@ -220,3 +220,11 @@ describe("archiving", () => {
     expect((await sendProcessUpdate(company.admin, process, { status: "active" })).body.code).toBe("record_archived");
   });
 });
+
+it("cancels the future activities when an update sets status=archived", async () => {
+  const activity = await createActivity(company);
+
+  await sendProcessUpdate(company.officer, { id: activity.processId, version: 1 }, { status: "archived" });
+
+  expect((await company.officer.get(`/activities/${activity.id}`)).body.status).toBe("cancelled");
+});

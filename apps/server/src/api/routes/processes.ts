@@ -1,8 +1,8 @@
 import {
   createProcessSchema,
   idParamsSchema,
+  patchProcessSchema,
   processSchema,
-  updateProcessSchema,
   versionedRequestSchema,
   versionQuerySchema,
 } from "@ottempera/domain";
@@ -11,7 +11,7 @@ import { getRecord } from "../../core/recordQueries";
 import { submitProcess } from "../../services/approvals/submission";
 import { archiveProcess } from "../../services/processes/archiving";
 import { createProcess } from "../../services/processes/creation";
-import { updateProcess } from "../../services/processes/editing";
+import { patchProcess } from "../../services/processes/patch";
 import type { ApiInstance } from "../types";
 import { runWrite } from "../write";
 
@@ -40,9 +40,9 @@ export function registerProcessRoutes(app: ApiInstance): void {
     "/processes/:id",
     {
       config: { permission: "processes.writeOwn" },
-      schema: { summary: "Update a process", params: idParamsSchema, body: updateProcessSchema, response },
+      schema: { summary: "Update a process", params: idParamsSchema, body: patchProcessSchema, response },
     },
-    (request) => runWrite(request, (context) => updateProcess(context, request.params.id, request.body)),
+    (request) => runWrite(request, (context) => patchProcess(context, request.params.id, request.body)),
   );
 
   app.delete(

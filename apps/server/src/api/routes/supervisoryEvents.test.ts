@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from "vitest";
 
 import {
   createPendingRequest,
+  createTemplate,
   sendAction,
   sendProcessUpdate,
   updateMemberAsAdmin,
@@ -96,6 +97,29 @@ describe("activities", () => {
     await company.officer.patch(`/activities/${id}`, { version: 1, dueDate, reason: "Supplier's agenda" });
 
     expect(await listKinds()).toEqual(expectedKinds);
+  });
+
+  it.each([
+    [{ recurrence: "monthly" }, { recurrence: "none" }, ["obligation_cancelled"]],
+    [{ recurrence: "monthly" }, { recurrence: "yearly" }, ["obligation_postponed"]],
+    [{ recurrence: "custom", intervalMonths: 6 }, { intervalMonths: 24 }, ["obligation_postponed"]],
+    [{ recurrence: "custom", intervalMonths: 24 }, { recurrence: "yearly" }, []],
+    [{ recurrence: "none" }, { recurrence: "yearly" }, []],
+  ])("reports a change from %j to %j as %j", async (fields, edit, expectedKinds) => {
+    const { id } = await createActivity(company, fields);
+
+    await company.officer.patch(`/activities/${id}`, { version: 1, ...edit });
+
+    expect(await listKinds()).toEqual(expectedKinds);
+  });
+
+  it("reports a cancellation although a template has the id of the obligation", async () => {
+    const activity = await createActivity(company);
+    await createTemplate(company, { id: activity.processId });
+
+    await cancelActivity(activity);
+
+    expect(await listKinds()).toEqual(["obligation_cancelled"]);
   });
 
   it("reports a completion that was on time only by the device's clock", async () => {

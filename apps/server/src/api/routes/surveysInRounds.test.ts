@@ -123,12 +123,45 @@ describe("a result", () => {
   });
 });
 
+describe("a result from the former assignee of a round that was reassigned at 12:00", () => {
+  beforeEach(async () => {
+    await company.officer.patch(`/activities/${round.id}`, { version: 1, assigneeId: company.approver.id });
+    company.server.clock.setTime("2027-01-15T18:00:00Z");
+  });
+
+  it("counts for the round when it was taken before", async () => {
+    expect((await postResult(assets[0], { takenAt: "2027-01-15T11:00:00Z" })).body.activityId).toBe(round.id);
+  });
+
+  it("is stored without the round when it was taken after", async () => {
+    const { body } = await postResult(assets[0], { takenAt: "2027-01-15T13:00:00Z" });
+
+    expect(body).toMatchObject({ activityId: null, result: "passed" });
+  });
+
+  it("gets 404 without takenAt", async () => {
+    expect((await postResult(assets[0])).status).toBe(404);
+  });
+
+  it("gives no access to an operator who was never the assignee", async () => {
+    const operator = await company.addMember("operator");
+
+    expect((await postResult(assets[0], { takenAt: "2027-01-15T11:00:00Z" }, operator)).status).toBe(404);
+  });
+});
+
 describe("completion", () => {
   it("is refused while an asset has no result, however many another has", async () => {
     await postResult(assets[0]);
     await postResult(assets[0]);
 
     expect(await completeRound()).toMatchObject({ code: "round_incomplete", details: { count: 1 } });
+  });
+
+  it("requires the assets of a category that the round names in Italian", async () => {
+    round = await createActivity(company, { siteId: site.id, assetCategory: "Estintore" });
+
+    expect(await completeRound()).toMatchObject({ code: "round_incomplete", details: { count: 2 } });
   });
 
   it("requires an asset that was added before the first result", async () => {

@@ -25,6 +25,10 @@ async function createUnitAtDepth(depth) {
 }
 
 describe("POST /units", () => {
+  it.each([undefined, null])("adds a unit with parentId=%s below the root unit", async (parentId) => {
+    expect((await createUnit(company, { parentId })).parentId).toBe(company.rootUnitId);
+  });
+
   it("refuses a unit at depth 21", async () => {
     const parent = await createUnitAtDepth(20);
 

@@ -1,4 +1,10 @@
-import { createUnitSchema, idParamsSchema, unitSchema, updateUnitSchema, versionQuerySchema } from "@ottempera/domain";
+import {
+  createUnitBodySchema,
+  idParamsSchema,
+  unitSchema,
+  updateUnitSchema,
+  versionQuerySchema,
+} from "@ottempera/domain";
 
 import { archiveUnit, createUnit, updateUnit } from "../../services/units";
 import type { ApiInstance } from "../types";
@@ -8,8 +14,10 @@ const config = { permission: "organization.write" } as const;
 const response = { 200: unitSchema };
 
 export function registerUnitRoutes(app: ApiInstance): void {
-  app.post("/units", { config, schema: { summary: "Create a unit", body: createUnitSchema, response } }, (request) =>
-    runWrite(request, (context) => createUnit(context, request.body)),
+  app.post(
+    "/units",
+    { config, schema: { summary: "Create a unit", body: createUnitBodySchema, response } },
+    (request) => runWrite(request, (context) => createUnit(context, request.body)),
   );
 
   app.patch(

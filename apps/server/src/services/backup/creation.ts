@@ -1,7 +1,13 @@
-import { createReadStream, existsSync } from "node:fs";
+import { createReadStream } from "node:fs";
 import { open } from "node:fs/promises";
 
-import { assertEmptyDirectory, calculateSha256, copyAttachmentFiles, type BackupPaths } from "./files";
+import {
+  assertDatabaseExists,
+  assertEmptyDirectory,
+  calculateSha256,
+  copyAttachmentFiles,
+  type BackupPaths,
+} from "./files";
 import { inspectBackupDatabase, listFileDefects } from "./inspection";
 import { writeManifest, type BackupManifest } from "./manifest";
 import { openReadOnlyDatabase } from "../../core/database";
@@ -28,9 +34,7 @@ async function copyDatabaseSnapshot({
 /** Safe beside a running server: a file is stored before its record and never changes, so the snapshot's files exist. */
 export async function createBackup(paths: BackupPaths, now: Date): Promise<BackupManifest> {
   const { dataDirectory, backupDirectory } = paths;
-  if (!existsSync(getDatabasePath(dataDirectory))) {
-    throw new Error(`DATA_DIRECTORY=${dataDirectory} holds no database`);
-  }
+  assertDatabaseExists(dataDirectory);
   assertEmptyDirectory(backupDirectory);
   await copyDatabaseSnapshot(paths);
   const { files, databaseDefects } = await inspectBackupDatabase(paths);

@@ -3,7 +3,7 @@ import { existsSync, readdirSync } from "node:fs";
 
 import type { Attachment } from "@ottempera/domain";
 
-import { openFileStorage } from "../../core/dataDirectory";
+import { getDatabasePath, openFileStorage } from "../../core/dataDirectory";
 
 export type AttachmentFile = Pick<Attachment, "storageKey" | "sha256">;
 
@@ -12,6 +12,12 @@ export interface BackupPaths {
   /** Has the layout of a data directory, plus the manifest. */
   backupDirectory: string;
   migrationsDirectory: string;
+}
+
+export function assertDatabaseExists(dataDirectory: string): void {
+  if (!existsSync(getDatabasePath(dataDirectory))) {
+    throw new Error(`DATA_DIRECTORY=${dataDirectory} holds no database`);
+  }
 }
 
 /** A directory that does not exist counts as empty. */

@@ -3,23 +3,21 @@ import {
   assertEmailAvailable,
   assertInvitationPending,
   buildNewMember,
-  getRootUnit,
   type CreateMemberRequest,
   type Member,
 } from "@ottempera/domain";
 
 import type { AuditedContext } from "../../core/context";
-import { getRecord, getUnarchivedRecord, listRecords } from "../../core/recordQueries";
+import { getRecord, listRecords } from "../../core/recordQueries";
 import { auditRecord, insertRecord } from "../../core/recordWrites";
 import { findOrCreateUser } from "../auth/users";
 import { buildInvitationMail } from "../mail/accountMails";
 import { queueMail } from "../mail/queue";
+import { getUnitOrRoot } from "../units";
 
 /** Adds a membership without sending mail. An existing user keeps their password. */
 export function createMember(context: AuditedContext, request: CreateMemberRequest): Member {
-  const unit = request.unitId
-    ? getUnarchivedRecord(context, "units", request.unitId)
-    : getRootUnit(listRecords(context, "units"));
+  const unit = getUnitOrRoot(context, request.unitId);
   const user = findOrCreateUser(context, request.email);
   assertEmailAvailable(listRecords(context, "members", { userId: user.id }), request.email);
   return insertRecord(context, "members", {
@@ -29,7 +27,7 @@ export function createMember(context: AuditedContext, request: CreateMemberReque
   });
 }
 
-export function queueInvitation(context: AuditedContext, member: Member): void {
+function queueInvitation(context: AuditedContext, member: Member): void {
   queueMail(
     context,
     member,

@@ -17,7 +17,7 @@ async function deactivateMember(member) {
 }
 
 function reassignWork(member, successors) {
-  return company.officer.post(`/members/${member.id}/reassign`, { version: member.version, ...successors });
+  return company.admin.post(`/members/${member.id}/reassign`, { version: member.version, ...successors });
 }
 
 async function submitPurchase(fields = {}) {

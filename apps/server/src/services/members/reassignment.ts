@@ -3,6 +3,7 @@ import {
   ApiError,
   assertCanResolve,
   assertCurrentVersion,
+  assertMemberActive,
   assertValidOwner,
   findAssignmentError,
   findOwnerError,
@@ -13,7 +14,6 @@ import {
   type ReassignWorkRequest,
 } from "@ottempera/domain";
 
-import { getActiveMember } from "./queries";
 import type { WriteContext } from "../../core/context";
 import { getLinkedRecord, getRecord, listRecords } from "../../core/recordQueries";
 import { updateRecord } from "../../core/recordWrites";
@@ -25,7 +25,9 @@ function getSuccessor(context: WriteContext, member: Member, successorId: string
       name: member.displayName,
     });
   }
-  return getActiveMember(context, successorId);
+  const successor = getRecord(context, "members", successorId);
+  assertMemberActive(successor);
+  return successor;
 }
 
 function reassignActivities(context: WriteContext, member: Member, assignee: Member): void {
@@ -53,8 +55,8 @@ function reassignNonConformities(context: WriteContext, member: Member, assignee
   }
 }
 
-/** Segregation of duties: an owner must not be able to hand a process over, approve it, and take it back. */
-function assertHandoverAllowed(context: WriteContext, process: Process, newOwner: Member): void {
+/** Segregation of duties: an owner must not be able to transfer a process, approve it, and transfer it back. */
+function assertOwnershipTransferable(context: WriteContext, process: Process, newOwner: Member): void {
   const details = { name: newOwner.displayName, title: process.title };
   if (process.status === "pending_approval") {
     throw new ApiError("owner_change_while_pending", `processId=${process.id} has status=pending_approval`, details);
@@ -74,7 +76,7 @@ function reassignProcesses(context: WriteContext, member: Member, owner: Member)
   const canRemainOwner = findOwnerError(member) === null;
   for (const process of listRecords(context, "processes", { ownerId: member.id })) {
     if (canRemainOwner) {
-      assertHandoverAllowed(context, process, owner);
+      assertOwnershipTransferable(context, process, owner);
     }
     updateRecord(context, "processes", process, { ownerId: owner.id }, { action: "reassign" });
   }

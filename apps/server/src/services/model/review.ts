@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import {
   addCalendarDays,
+  buildUncheckedItem,
   findVersionInForce,
   getCalendarDate,
   hasPermission,
@@ -91,12 +92,6 @@ export function openModelReview(callerContext: AuditedContext): void {
     assigneeId: reviewer.id,
     dueDate: addCalendarDays(today, REVIEW_TERM_DAYS),
     requiresEvidence: true,
-    checklistItems: checklist.map((text) => ({
-      id: randomUUID(),
-      text,
-      mandatory: true,
-      checked: false,
-      outcome: null,
-    })),
+    checklistItems: checklist.map((text) => buildUncheckedItem(randomUUID(), { text, mandatory: true })),
   });
 }

@@ -1,6 +1,5 @@
 import {
   ApiError,
-  assertCurrentVersion,
   assertVersionUnacknowledged,
   findAcknowledgementError,
   findVersionInForce,
@@ -14,6 +13,7 @@ import {
 } from "@ottempera/domain";
 
 import type { ReadContext, WriteContext } from "../../core/context";
+import { getEditableRecord } from "../../core/editableRecord";
 import { getUnarchivedRecord, listRecords } from "../../core/recordQueries";
 import { archiveRecord, insertRecord, updateRecord } from "../../core/recordWrites";
 
@@ -30,8 +30,7 @@ export function createModelVersion(context: WriteContext, request: CreateModelVe
 }
 
 function getEditableVersion(context: WriteContext, modelVersionId: string, version: number): ModelVersion {
-  const modelVersion = getUnarchivedRecord(context, "modelVersions", modelVersionId);
-  assertCurrentVersion(modelVersion, version);
+  const modelVersion = getEditableRecord(context, "modelVersions", modelVersionId, version);
   assertVersionUnacknowledged(modelVersion, listRecords(context, "modelAcknowledgements", { modelVersionId }));
   return modelVersion;
 }

@@ -46,7 +46,8 @@ export function createNonConformity(context: WriteContext, request: CreateNonCon
   assertLinksVisible(context, request);
   const survey = request.surveyId ? getUnreportedSurvey(context, request.surveyId) : null;
   const activityId = resolveLinkId("activityId", survey?.activityId, request.activityId);
-  const activity = activityId === null ? null : getLinkedRecord(context, "activities", activityId);
+  // A survey's round can be outside the caller's scope, so the system reads it. One of a disabled module is refused.
+  const activity = activityId === null ? null : getRecord({ ...context, member: null }, "activities", activityId);
   const assetId = resolveLinkId("assetId", survey?.assetId ?? activity?.assetId, request.assetId);
   const asset = assetId === null ? null : getLinkedRecord(context, "assets", assetId);
   const newRecord = buildNewNonConformity(context, request, { activity, asset });

@@ -2,11 +2,13 @@ import {
   assertCanResolve,
   assertCurrentVersion,
   assertNonConformityOpen,
+  assertPermission,
   getClosingChanges,
   getNonConformityChanges,
   redactNonConformity,
   type CloseNonConformityRequest,
   type NonConformity,
+  type PatchNonConformityRequest,
   type UpdateNonConformityRequest,
 } from "@ottempera/domain";
 
@@ -27,7 +29,7 @@ function getOpenNonConformity(context: WriteContext, nonConformityId: string, ve
   return nonConformity;
 }
 
-export function updateNonConformity(
+function updateNonConformity(
   context: WriteContext,
   nonConformityId: string,
   { version, ...edit }: UpdateNonConformityRequest,
@@ -62,4 +64,17 @@ export function closeNonConformity(
   };
   const changes = getClosingChanges(state, decision, context.now);
   return updateRecord(context, "nonConformities", nonConformity, changes, { action: "close" });
+}
+
+export function patchNonConformity(
+  context: WriteContext,
+  nonConformityId: string,
+  { status, ...request }: PatchNonConformityRequest,
+): NonConformity {
+  const nonConformity = updateNonConformity(context, nonConformityId, request);
+  if (status !== "closed") {
+    return nonConformity;
+  }
+  assertPermission(context.member, "nonConformities.write");
+  return closeNonConformity(context, nonConformityId, { version: nonConformity.version });
 }

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import {
   addCalendarDays,
   buildNewProcess,
+  buildUncheckedItem,
   getCalendarDate,
   type CreateProcessRequest,
   type Process,
@@ -25,7 +26,7 @@ function createDefaultActivities(context: AuditedContext, process: Process, temp
       processId: process.id,
       assigneeId: process.ownerId,
       dueDate: addCalendarDays(today, dueInDays),
-      checklistItems: checklistItems.map((item) => ({ ...item, id: randomUUID(), checked: false, outcome: null })),
+      checklistItems: checklistItems.map((item) => buildUncheckedItem(randomUUID(), item)),
     });
   }
 }

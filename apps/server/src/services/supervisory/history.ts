@@ -1,5 +1,5 @@
 // Rebuilds the past state of a record from its audit events.
-import type { AuditDiff, AuditEvent, BaseRecord, Member, Process } from "@ottempera/domain";
+import type { AuditDiff, AuditEvent, BaseRecord, EntityType, Member, Process } from "@ottempera/domain";
 import { and, eq, lte, sql } from "drizzle-orm";
 
 import type { OrganizationContext } from "../../core/context";
@@ -16,6 +16,7 @@ const getDiffsStatement = cacheStatement((database) =>
     .where(
       and(
         eq(auditEvents.entityId, sql.placeholder("entityId")),
+        eq(auditEvents.entityType, sql.placeholder("entityType")),
         lte(auditEvents.sequence, sql.placeholder("sequence")),
       ),
     )
@@ -31,9 +32,15 @@ const getProcessIdStatement = cacheStatement((database) =>
     .prepare(),
 );
 
-function replayDiffs({ database }: OrganizationContext, entityId: string, sequence: number): Record<string, unknown> {
+/** Clients choose ids, and an id is unique only within its collection, so `entityType` is part of the key. */
+function replayDiffs(
+  { database }: OrganizationContext,
+  entityType: EntityType,
+  entityId: string,
+  sequence: number,
+): Record<string, unknown> {
   const fields: Record<string, unknown> = {};
-  for (const { diff } of getDiffsStatement(database).all({ entityId, sequence })) {
+  for (const { diff } of getDiffsStatement(database).all({ entityType, entityId, sequence })) {
     for (const [fieldName, { to }] of Object.entries(JSON.parse(diff) as AuditDiff)) {
       fields[fieldName] = to;
     }
@@ -43,10 +50,11 @@ function replayDiffs({ database }: OrganizationContext, entityId: string, sequen
 
 /** `event` is about a process, or about an activity, whose process never changes. */
 export function getProcessAtEvent(context: OrganizationContext, event: AuditEvent): PastFields<Process> {
-  const activity = getProcessIdStatement(context.database).get({ id: event.entityId });
-  return replayDiffs(context, activity?.processId ?? event.entityId, event.sequence) as PastFields<Process>;
+  const { entityType, entityId, sequence } = event;
+  const activity = entityType === "activity" ? getProcessIdStatement(context.database).get({ id: entityId }) : null;
+  return replayDiffs(context, "process", activity?.processId ?? entityId, sequence) as PastFields<Process>;
 }
 
 export function getMemberAtEvent(context: OrganizationContext, event: AuditEvent): PastFields<Member> {
-  return replayDiffs(context, event.entityId, event.sequence) as PastFields<Member>;
+  return replayDiffs(context, "member", event.entityId, event.sequence) as PastFields<Member>;
 }

@@ -17,7 +17,7 @@ export interface TrailVerification extends VerificationReport {
   uploads: Map<string, { sha256: string; isRemoved: boolean }>;
 }
 
-/** Verifies one organization's `events`, which follow `start`, and looks for `expectedHash` among them. */
+/** Verifies one organization's `events`, which follow `start`, and searches for `expectedHash` among them. */
 export async function verifyTrail(
   events: AsyncIterable<AuditEventRow>,
   start: ChainPosition,

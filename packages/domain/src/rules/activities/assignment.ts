@@ -1,23 +1,18 @@
 import { ApiError, type Activity, type Member, type OrgUnit, type Site } from "../../schemas";
+import { buildInactiveMemberError } from "../memberStatus";
 import { hasPermission } from "../permissions";
-import { listAncestorUnitIds } from "../units";
-
-export function canSeeSite(member: Member, site: Site, units: OrgUnit[]): boolean {
-  return (
-    hasPermission(member.role, "records.readAll") || listAncestorUnitIds(units, site.unitId).includes(member.unitId)
-  );
-}
+import { isUnitInScope } from "../units";
 
 /** Returns why `assignee` cannot hold an activity at `site`, or null. An existing activity then needs reassignment. */
 export function findAssignmentError(assignee: Member, site: Site | null, units: OrgUnit[]): ApiError | null {
   const details = { name: assignee.displayName };
   if (!assignee.active) {
-    return new ApiError("member_inactive", `assigneeId=${assignee.id} is deactivated`, details);
+    return buildInactiveMemberError(assignee);
   }
   if (!hasPermission(assignee.role, "activities.perform")) {
     return new ApiError("assignee_read_only", `assigneeId=${assignee.id} has read-only role=${assignee.role}`, details);
   }
-  if (site !== null && !canSeeSite(assignee, site, units)) {
+  if (site !== null && !isUnitInScope(assignee, site.unitId, units)) {
     return new ApiError(
       "assignee_cannot_see_site",
       `siteId=${site.id} is outside the scope of assigneeId=${assignee.id}`,

@@ -1,3 +1,4 @@
+import { normalizeAssetCategory } from "../../modules";
 import type { Activity, CreateActivityRequest } from "../../schemas";
 import { getDayOfMonth } from "../calendar";
 import type { NewRecord } from "../records";
@@ -22,7 +23,7 @@ export function buildNewActivity(request: CreateActivityRequest): NewRecord<Acti
     siteId: request.siteId ?? null,
     assetId: request.assetId ?? null,
     subjectName: request.subjectName ?? null,
-    assetCategory: request.assetCategory ?? null,
+    assetCategory: request.assetCategory ? normalizeAssetCategory(request.assetCategory) : null,
     status: "open",
     seriesId: request.id,
     seriesDate: request.dueDate,

@@ -25,6 +25,10 @@ export function normalizeIntervalMonths({ recurrence, intervalMonths }: Recurren
   return recurrence === "custom" ? intervalMonths : null;
 }
 
+export function calculateFilingDeadline(expiryDate: CalendarDate, filingLeadMonths: number | null): CalendarDate {
+  return addCalendarMonths(expiryDate, -(filingLeadMonths ?? 0));
+}
+
 export interface NextSchedule {
   dueDate: CalendarDate;
   anchorDay: number;
@@ -48,7 +52,7 @@ export function calculateNextSchedule(activity: Activity, timeZone: string): Nex
     activity.completedAt !== null &&
     activity.expiryDate !== null
   ) {
-    return restartSchedule(addCalendarMonths(activity.expiryDate, -(activity.filingLeadMonths ?? 0)));
+    return restartSchedule(calculateFilingDeadline(activity.expiryDate, activity.filingLeadMonths));
   }
   if (activity.recurrenceAnchor === "completion_date" && activity.completedAt !== null) {
     return restartSchedule(addCalendarMonths(getCalendarDate(activity.completedAt, timeZone), intervalMonths));

@@ -29,8 +29,11 @@ export function hasModelDocument(attachments: Pick<Attachment, "mime">[]): boole
   return attachments.some((attachment) => attachment.mime === "application/pdf");
 }
 
-/** Art. 6(1)(a): what members have acknowledged cannot be renamed, backdated or removed. */
-export function assertVersionUnacknowledged(version: ModelVersion, acknowledgements: ModelAcknowledgement[]): void {
+/** Art. 6(1)(a): what members have acknowledged cannot be renamed, backdated, given more files or removed. */
+export function assertVersionUnacknowledged(
+  version: Pick<ModelVersion, "id">,
+  acknowledgements: ModelAcknowledgement[],
+): void {
   if (acknowledgements.length > 0) {
     throw new ApiError(
       "model_version_acknowledged",

@@ -1,17 +1,15 @@
 import { ApiError, type Member } from "../../schemas";
-import { findAssignmentError } from "../activities";
+import { buildInactiveMemberError } from "../memberStatus";
 import { hasPermission } from "../permissions";
 
 /** Returns why `assignee` cannot record a corrective action, or null. An open non-conformity then needs reassignment. */
 export function findResolverError(assignee: Member): ApiError | null {
   if (!hasPermission(assignee.role, "nonConformities.open")) {
-    return new ApiError(
-      "assignee_cannot_resolve",
-      `assigneeId=${assignee.id} has role=${assignee.role}; the assignee must be an admin, officer or operator`,
-      { name: assignee.displayName },
-    );
+    return new ApiError("assignee_cannot_resolve", `assigneeId=${assignee.id} must be an admin, officer or operator`, {
+      name: assignee.displayName,
+    });
   }
-  return findAssignmentError(assignee, null, []);
+  return assignee.active ? null : buildInactiveMemberError(assignee);
 }
 
 export function assertCanResolve(assignee: Member): void {

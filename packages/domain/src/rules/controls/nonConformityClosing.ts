@@ -1,4 +1,5 @@
 import { ApiError, type CloseNonConformityRequest, type Member, type NonConformity } from "../../schemas";
+import { canSignIn } from "../memberStatus";
 import { hasPermission } from "../permissions";
 import type { RecordChanges } from "../records";
 
@@ -12,9 +13,8 @@ export interface ClosingState {
   members: Member[];
 }
 
-/** An invited member who has not set a password cannot sign in, and so cannot close anything. */
-function canCloseNonConformities({ active, hasPassword, role }: Member): boolean {
-  return active && hasPassword && hasPermission(role, "nonConformities.write");
+function canCloseNonConformities(member: Member): boolean {
+  return canSignIn(member) && hasPermission(member.role, "nonConformities.write");
 }
 
 /** Returns what prevents `closer` from closing the open `nonConformity`, apart from a disciplinary decision. */

@@ -38,10 +38,3 @@ export function getNonConformityChanges(
     ? fields
     : { ...fields, correctiveAction, correctiveActionBy: member.id, correctiveActionAt: now.toISOString() };
 }
-
-/** A disciplinary decision is personal data: only the roles that read the audit log receive it. */
-export function redactNonConformity(reader: Member, nonConformity: NonConformity): NonConformity {
-  return hasPermission(reader.role, "auditLog.read")
-    ? nonConformity
-    : { ...nonConformity, disciplinaryOutcome: null, disciplinaryNote: null };
-}

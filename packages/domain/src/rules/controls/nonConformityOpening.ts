@@ -8,7 +8,7 @@ import {
   type Severity,
   type Survey,
 } from "../../schemas";
-import { capDeviceTime } from "../calendar";
+import { resolveDeviceTime } from "../deviceTime";
 import { assertPermission } from "../permissions";
 import type { NewRecord } from "../records";
 
@@ -56,7 +56,7 @@ export function buildNewNonConformity(
     description: request.description,
     severity: request.severity ?? "medium",
     status: "open",
-    openedAt: capDeviceTime(request.openedAt, now),
+    openedAt: resolveDeviceTime(request.openedAt, now),
     openedBy: member.id,
     assigneeId: request.assigneeId ?? null,
     dueDate: request.dueDate ?? null,

@@ -1,11 +1,14 @@
 import {
   CORE_MODULE_KEY,
   supervisoryKindSchema,
+  type AuditDiff,
   type AuditEvent,
   type Member,
   type Process,
+  type Recurrence,
   type SupervisoryKind,
 } from "../../schemas";
+import { getIntervalMonths } from "../activities";
 
 /** The records of an event as they were once it was written, whatever happened to them later. */
 interface EventHistory {
@@ -14,8 +17,27 @@ interface EventHistory {
   getMember: () => Pick<Member, "role">;
 }
 
-function isPostponement({ entityType, action, diff: { dueDate } }: AuditEvent): boolean {
-  return entityType === "activity" && action === "update" && !!dueDate && String(dueDate.to) > String(dueDate.from);
+/** Removing the recurrence ends a series, as a cancellation with `endSeries` does. */
+function isCancellation({ action, diff }: AuditEvent): boolean {
+  return action === "cancel" || (action === "update" && diff.recurrence?.to === "none");
+}
+
+/** `intervalMonths` changes without `recurrence` only in a custom recurrence. */
+function getChangedIntervalMonths({ recurrence, intervalMonths }: AuditDiff, side: "from" | "to"): number | null {
+  return getIntervalMonths({
+    recurrence: (recurrence?.[side] ?? "custom") as Recurrence,
+    intervalMonths: (intervalMonths?.[side] ?? null) as number | null,
+  });
+}
+
+/** A longer interval postpones every later occurrence. */
+function isPostponement({ entityType, action, diff }: AuditEvent): boolean {
+  if (entityType !== "activity" || action !== "update") {
+    return false;
+  }
+  const isDueLater = !!diff.dueDate && String(diff.dueDate.to) > String(diff.dueDate.from);
+  const previousMonths = getChangedIntervalMonths(diff, "from");
+  return isDueLater || (previousMonths !== null && (getChangedIntervalMonths(diff, "to") ?? 0) > previousMonths);
 }
 
 function isMappingChange({ entityType, action, diff }: AuditEvent, { getProcess }: EventHistory): boolean {
@@ -31,7 +53,7 @@ const RULE_BY_KIND: Record<SupervisoryKind, (event: AuditEvent, history: EventHi
   over_limit_approval_refused: ({ action }) => action === "refuse_over_limit_approval",
   approval_rejected: ({ entityType, action }) => entityType === "approval_request" && action === "reject",
   high_risk_overdue: ({ action }, { getProcess }) => action === "mark_overdue" && getProcess().riskLevel === "high",
-  obligation_cancelled: ({ action }, { getProcess }) => action === "cancel" && getProcess().type === "legal_obligation",
+  obligation_cancelled: (event, { getProcess }) => isCancellation(event) && getProcess().type === "legal_obligation",
   obligation_postponed: (event, { getProcess }) => isPostponement(event) && getProcess().type === "legal_obligation",
   on_time_by_device_clock: ({ diff }) => diff.isOnTimeByDeviceClockOnly?.to === true,
   severe_non_conformity: ({ diff }) => diff.severity?.to === "high",

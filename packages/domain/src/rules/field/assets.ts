@@ -1,6 +1,7 @@
 import { normalizeAssetCode } from "./codes";
+import { normalizeAssetCategory } from "../../modules";
 import { ApiError, type Asset, type CreateAssetRequest, type UpdateAssetRequest } from "../../schemas";
-import { capDeviceTime } from "../calendar";
+import { resolveDeviceTime } from "../deviceTime";
 import { getChangedFields, type NewRecord, type RecordChanges } from "../records";
 
 export type AssetEdit = Omit<UpdateAssetRequest, "version">;
@@ -11,12 +12,12 @@ export function buildNewAsset(request: CreateAssetRequest, now: Date): NewRecord
     siteId: request.siteId,
     code: request.code,
     normalizedCode: normalizeAssetCode(request.code),
-    category: request.category,
+    category: normalizeAssetCategory(request.category),
     condition: request.condition ?? "good",
     name: request.name ?? null,
     position: request.position ?? null,
     serialNumber: request.serialNumber ?? null,
-    registeredAt: capDeviceTime(request.registeredAt, now),
+    registeredAt: resolveDeviceTime(request.registeredAt, now),
     lastSurveyAt: null,
     lastSurveyId: null,
   };
@@ -24,11 +25,16 @@ export function buildNewAsset(request: CreateAssetRequest, now: Date): NewRecord
 
 /** Returns the fields that an edit changes on `asset`, derived fields included. */
 export function getAssetChanges(asset: Asset, { registeredAt, ...edit }: AssetEdit, now: Date): RecordChanges<Asset> {
-  const fields = getChangedFields(asset, edit);
+  const fields = getChangedFields(asset, {
+    ...edit,
+    category: normalizeAssetCategory(edit.category ?? asset.category),
+    // A survey does not raise `version`, so an edit that was made before it would otherwise replace its finding.
+    condition: asset.lastSurveyId === null ? edit.condition : undefined,
+  });
   return getChangedFields(asset, {
     ...fields,
     normalizedCode: normalizeAssetCode(fields.code ?? asset.code),
-    registeredAt: "siteId" in fields || "category" in fields ? capDeviceTime(registeredAt, now) : undefined,
+    registeredAt: "siteId" in fields || "category" in fields ? resolveDeviceTime(registeredAt, now) : undefined,
   });
 }
 

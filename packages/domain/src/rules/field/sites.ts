@@ -1,7 +1,6 @@
 import { ApiError, type CreateSiteRequest, type Member, type OrgUnit, type Site } from "../../schemas";
-import { hasPermission } from "../permissions";
 import type { NewRecord } from "../records";
-import { listAncestorUnitIds } from "../units";
+import { isUnitInScope } from "../units";
 
 export function buildNewSite(request: CreateSiteRequest, unitId: string): NewRecord<Site> {
   const { id, name, addressText = "", lat = null, lon = null } = request;
@@ -10,7 +9,7 @@ export function buildNewSite(request: CreateSiteRequest, unitId: string): NewRec
 
 /** An operator cannot create a site outside their unit subtree, or move one out of it. */
 export function assertUnitInScope(member: Member, unitId: string, units: OrgUnit[]): void {
-  if (!hasPermission(member.role, "records.readAll") && !listAncestorUnitIds(units, unitId).includes(member.unitId)) {
+  if (!isUnitInScope(member, unitId, units)) {
     throw new ApiError("forbidden", `unitId=${unitId} is outside the unit subtree of memberId=${member.id}`);
   }
 }

@@ -1,5 +1,5 @@
 import type { Asset, Condition, CreateSurveyRequest, Member, Survey, SurveyResult, Timestamp } from "../../schemas";
-import { capDeviceTime } from "../calendar";
+import { resolveDeviceTime } from "../deviceTime";
 import type { NewRecord, RecordChanges } from "../records";
 
 /** Returns the condition that `result` implies for `asset` when the surveyor names none. */
@@ -28,7 +28,7 @@ export function buildNewSurvey(
     notes: request.notes ?? "",
     lat: request.lat ?? null,
     lon: request.lon ?? null,
-    takenAt: capDeviceTime(request.takenAt, context.now),
+    takenAt: resolveDeviceTime(request.takenAt, context.now),
     activityId: request.activityId ?? null,
     result: request.result ?? null,
     checklistOutcomes: request.checklistOutcomes ?? [],

@@ -8,7 +8,7 @@ import {
   type Organization,
   type Process,
 } from "../../schemas";
-import { buildNewActivity, getRecurrenceFields } from "../activities";
+import { buildNewActivity, buildUncheckedItem, getRecurrenceFields } from "../activities";
 import { getCalendarDate } from "../calendar";
 import type { NewRecord } from "../records";
 import { isCertificateObligation } from "./certificates";
@@ -76,13 +76,9 @@ export function planAdoption(
     assetCategory: obligation.assetCategory,
     // The evidence of an inspection round is its results.
     requiresEvidence: obligation.assetCategory === null,
-    checklistItems: obligation.checklist.map((text, index) => ({
-      id: request.checklistItemIds?.[index] ?? generateId(),
-      text: text[language],
-      mandatory: true,
-      checked: false,
-      outcome: null,
-    })),
+    checklistItems: obligation.checklist.map((text, index) =>
+      buildUncheckedItem(request.checklistItemIds?.[index] ?? generateId(), { text: text[language], mandatory: true }),
+    ),
   };
   const newSubjects = listUncoveredSubjects(obligation, request.subjects, coveredSubjects);
   return {

@@ -1,9 +1,8 @@
 import type { Obligation } from "../../modules";
 import type { Activity, CalendarDate } from "../../schemas";
-import { getIntervalMonths } from "../activities";
+import { calculateFilingDeadline, getIntervalMonths } from "../activities";
 import { addCalendarMonths, countDaysBetween, getCalendarDate } from "../calendar";
 import { getNoticeDays } from "./notice";
-import { calculateFilingDeadline } from "./schedule";
 
 const CERTIFICATE_NOTICE_DAYS = 30;
 

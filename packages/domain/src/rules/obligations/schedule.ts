@@ -6,6 +6,7 @@ import {
   type AdoptObligationRequest,
   type CalendarDate,
 } from "../../schemas";
+import { calculateFilingDeadline } from "../activities";
 import { addCalendarDays, addCalendarMonths, getDayOfMonth } from "../calendar";
 
 const MONTHS_PER_YEAR = 12;
@@ -52,10 +53,6 @@ export function getDefaultFirstDueDate(obligation: Obligation, today: CalendarDa
   return nextStatutoryDueDate !== null && nextStatutoryDueDate >= today
     ? nextStatutoryDueDate
     : addCalendarDays(today, DEFAULT_FIRST_DUE_DAYS);
-}
-
-export function calculateFilingDeadline(expiryDate: CalendarDate, filingLeadMonths: number | null): CalendarDate {
-  return addCalendarMonths(expiryDate, -(filingLeadMonths ?? 0));
 }
 
 export function calculateFirstDueDate(

@@ -6,6 +6,7 @@ import {
   type Organization,
   type UpdateMemberRequest,
 } from "../../schemas";
+import { assertMemberActive } from "../memberStatus";
 import { assertPermission, hasPermission, type Permission } from "../permissions";
 import { getChangedFields, type NewRecord } from "../records";
 
@@ -39,12 +40,11 @@ export function assertEmailAvailable(members: Member[], email: string): void {
 }
 
 export function assertInvitationPending(member: Member): void {
-  const details = { name: member.displayName };
-  if (!member.active) {
-    throw new ApiError("member_inactive", `memberId=${member.id} is deactivated`, details);
-  }
+  assertMemberActive(member);
   if (member.hasPassword) {
-    throw new ApiError("invitation_accepted", `memberId=${member.id} already has a password`, details);
+    throw new ApiError("invitation_accepted", `memberId=${member.id} already has a password`, {
+      name: member.displayName,
+    });
   }
 }
 

@@ -1,4 +1,5 @@
 import { ApiError, type Member, type Process } from "../../schemas";
+import { buildInactiveMemberError } from "../memberStatus";
 import { hasPermission } from "../permissions";
 
 /** Admins and officers write every process; an approver writes only the authorization processes that they own. */
@@ -20,7 +21,7 @@ export function assertCanWriteProcess(member: Member, process: Pick<Process, "ty
 export function findOwnerError(owner: Member): ApiError | null {
   const details = { name: owner.displayName };
   if (!owner.active) {
-    return new ApiError("member_inactive", `ownerId=${owner.id} is deactivated`, details);
+    return buildInactiveMemberError(owner);
   }
   if (!hasPermission(owner.role, "activities.perform")) {
     return new ApiError("owner_read_only", `ownerId=${owner.id} has read-only role=${owner.role}`, details);

@@ -9,6 +9,11 @@ export function requiresDecisionProtocol({ type, offenseKeys }: Pick<Process, "t
   return type !== "legal_obligation" && offenseKeys.length > 0;
 }
 
+/** Decree 231/2001 art. 6(2)(b) and (c): an authorization, a decision under a protocol or an amount is approved first. */
+export function requiresApprovalBeforeWork(process: ActivationFields): boolean {
+  return process.type === "authorization" || requiresDecisionProtocol(process) || Boolean(process.amountCents);
+}
+
 /** Decree 231/2001 art. 6(2)(b): the protocol is in writing. */
 export function findProtocolError(process: ActivationFields): ApiError | null {
   if (!requiresDecisionProtocol(process) || process.protocol !== "") {

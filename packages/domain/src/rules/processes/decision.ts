@@ -4,7 +4,7 @@ import { listActivationBlockers } from "./activation";
 import { findApprovalLimitError } from "./approvalLimits";
 import { findDelegateId } from "./delegation";
 import { findRoutingError, needsNewApprover } from "./routing";
-import { findSegregationError, type Submission } from "./segregation";
+import { findSegregationError, isRequesterOrOwner, type Submission } from "./segregation";
 import { isApprovalStep } from "./steps";
 
 /** A request with everything that determines who can decide it. */
@@ -53,6 +53,18 @@ export function findDecisionError(state: ApprovalState, member: Member): ApiErro
 /** Returns true when the request belongs in the inbox of `member`. */
 export function canDecideRequest(state: ApprovalState, member: Member): boolean {
   return state.request.status === "pending" && findDecisionError(state, member) === null;
+}
+
+/**
+ * Decree 231/2001 art. 6(2)(b): the requester and the owner do not choose who decides. They can replace only an
+ * approver who is no longer eligible, so that the request of an organization's only admin can still proceed.
+ */
+export function canReassignRequest(state: ApprovalState, member: Member): boolean {
+  return (
+    state.request.status === "pending" &&
+    hasPermission(member.role, "work.reassign") &&
+    (!isRequesterOrOwner(state, member.id) || needsNewApprover(state, state.request))
+  );
 }
 
 /** Applies the approval limits of the request's approver and of `deciderId`, who is that approver or their delegate. */

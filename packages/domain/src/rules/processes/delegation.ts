@@ -1,5 +1,7 @@
-import { ApiError, type CalendarDate, type CreateDelegationRequest, type Delegation, type Member } from "../../schemas";
+import { ApiError, type CalendarDate, type Delegation, type Member } from "../../schemas";
 import { hasPermission } from "../permissions";
+
+type DelegationPeriod = Pick<Delegation, "startDate" | "endDate">;
 
 export type DelegationStatus = "scheduled" | "in_force" | "expired" | "revoked";
 
@@ -38,16 +40,21 @@ export function assertValidDelegate(delegator: Member, delegate: Member): void {
   }
 }
 
-/** `delegations` are the delegator's unrevoked ones: a member has one substitute at a time. */
-export function assertValidDelegationPeriod(
-  { startDate, endDate }: CreateDelegationRequest,
+/**
+ * Returns the period to store. It starts on `today` at the earliest, so a delegation is never backdated.
+ * `delegations` are the delegator's unrevoked ones: a member has one substitute at a time.
+ */
+export function resolveDelegationPeriod(
+  request: DelegationPeriod,
   delegations: Delegation[],
   today: CalendarDate,
-): void {
-  if (endDate < startDate || startDate < today) {
+): DelegationPeriod {
+  const startDate = request.startDate < today ? today : request.startDate;
+  const { endDate } = request;
+  if (endDate < startDate) {
     throw new ApiError(
       "delegation_period_invalid",
-      `startDate=${startDate} must be from today=${today} to endDate=${endDate}`,
+      `endDate=${endDate} precedes startDate=${request.startDate} or today=${today}`,
     );
   }
   const overlappingDelegation = delegations.find((other) => other.startDate <= endDate && startDate <= other.endDate);
@@ -57,6 +64,7 @@ export function assertValidDelegationPeriod(
       `${startDate} to ${endDate} overlaps delegationId=${overlappingDelegation.id}; revoke it or change the dates`,
     );
   }
+  return { startDate, endDate };
 }
 
 /** Returns why `member` cannot revoke `delegation`, or null. */

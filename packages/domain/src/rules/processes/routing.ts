@@ -37,7 +37,7 @@ function listRoutingCandidates(submission: Submission, step: ProcessStep): Membe
 
 /**
  * Each step needs a different approver. Returns the index of the first list of candidates that cannot supply one, or
- * -1. This is bipartite matching: an earlier step gives up its member when it has an alternative.
+ * -1. This is bipartite matching: an earlier step releases its member when it has an alternative.
  */
 function findUnmatchedIndex(candidateLists: Member[][]): number {
   const listByMember = new Map<Member, Member[]>();

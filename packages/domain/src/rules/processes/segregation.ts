@@ -17,12 +17,14 @@ export function hasApprovedAny(requests: ApprovalRequest[], memberId: string): b
   );
 }
 
+export function isRequesterOrOwner({ process, requesterId }: Submission, memberId: string): boolean {
+  return memberId === requesterId || memberId === process.ownerId;
+}
+
 /** Decree 231/2001 art. 6(2)(b), segregation of duties. It applies to every role. */
-export function findSegregationError(
-  { process, requesterId, requests }: Submission,
-  { id, displayName }: Member,
-): ApiError | null {
-  if (id === requesterId || id === process.ownerId) {
+export function findSegregationError(submission: Submission, { id, displayName }: Member): ApiError | null {
+  const { process, requests } = submission;
+  if (isRequesterOrOwner(submission, id)) {
     return new ApiError(
       "self_approval_forbidden",
       `segregation of duties: memberId=${id} submitted or owns processId=${process.id}; another member must decide`,

@@ -14,6 +14,7 @@ export const commonErrorStatuses = {
   attachment_type_unsupported: 415,
   media_type_unsupported: 415,
   current_password_incorrect: 422,
+  device_time_invalid: 422,
   duplicate_id: 422,
   member_inactive: 422,
   record_archived: 422,

@@ -1,6 +1,7 @@
 export const processErrorStatuses = {
   self_approval_forbidden: 403,
   repeated_approval_forbidden: 403,
+  own_request_reassignment_forbidden: 403,
   template_steps_locked: 403,
   owner_read_only: 422,
   process_frozen: 422,
