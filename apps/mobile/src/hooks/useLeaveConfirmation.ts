@@ -1,25 +1,24 @@
-import { usePreventRemove, type NavigationAction } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
+import { usePreventRemove } from "@react-navigation/native";
 
 import { useAppNavigation } from "./useAppNavigation";
-import { useConfirm } from "./useConfirm";
+import { useDiscardConfirmation } from "./useConfirm";
 
-/** Asks before the user leaves a screen with edits that have no stored draft. */
-export function useLeaveConfirmation(hasEdits: boolean): void {
-  const { t } = useTranslation();
+interface LeaveOptions {
+  /** Called on leaving, because a save navigates away before `hasEdits` can change. */
+  isSaved?: () => boolean;
+  onDiscard?: () => Promise<void>;
+}
+
+/** Asks before the user leaves a screen with edits, whether by a button, a gesture or the drawer. */
+export function useLeaveConfirmation(hasEdits: boolean, { isSaved, onDiscard }: LeaveOptions = {}): void {
   const navigation = useAppNavigation();
-  const requestConfirmation = useConfirm();
-
-  async function confirmLeaving(action: NavigationAction): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t("common.leaveForm.title"),
-      message: t("common.leaveForm.message"),
-      confirmLabel: t("common.discard"),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      navigation.dispatch(action);
+  const confirmDiscard = useDiscardConfirmation();
+  usePreventRemove(hasEdits, async ({ data }) => {
+    if (isSaved?.()) {
+      navigation.dispatch(data.action);
+    } else if (await confirmDiscard()) {
+      await onDiscard?.();
+      navigation.dispatch(data.action);
     }
-  }
-  usePreventRemove(hasEdits, ({ data }) => void confirmLeaving(data.action));
+  });
 }

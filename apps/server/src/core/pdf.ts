@@ -1,6 +1,5 @@
 // Lays out a report of headings, paragraphs and tables.
 import type { Readable } from "node:stream";
-import { buffer } from "node:stream/consumers";
 
 import { createPdfStream, escapeMissingGlyphs, PAGE_MARGIN, type PdfOptions } from "./pdfStream";
 
@@ -132,8 +131,4 @@ export function createReportStream(report: PdfReport): Readable {
       }
     }
   });
-}
-
-export function renderPdf(report: PdfReport): Promise<Buffer> {
-  return buffer(createReportStream(report));
 }

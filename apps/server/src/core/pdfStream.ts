@@ -45,6 +45,8 @@ export function createPdfStream(
       margin: PAGE_MARGIN,
       autoFirstPage: false,
       lang: language,
+      // The cache keeps every distinct word until the document ends: 70 MB for 10,000 labels.
+      fontLayoutCache: false,
       info: { Title: title, Creator: "Ottempera" },
     });
     pdf.registerFont("regular", regularFontFile).registerFont("bold", boldFontFile);

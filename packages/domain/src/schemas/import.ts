@@ -28,7 +28,7 @@ export const IMPORT_FIELDS = {
   ],
 } as const satisfies Record<ImportEntityType, string[]>;
 
-export const importFieldSchema = z.enum(Object.values(IMPORT_FIELDS).flat());
+const importFieldSchema = z.enum(Object.values(IMPORT_FIELDS).flat());
 export type ImportField = z.infer<typeof importFieldSchema>;
 
 /** The fields that a new record needs. */
@@ -54,7 +54,7 @@ const headersSchema = z.array(z.string()).max(20);
 const importMappingSchema = z.partialRecord(importFieldSchema, headersSchema);
 export type ImportMapping = z.infer<typeof importMappingSchema>;
 
-export const importSettingsSchema = z.object({
+const importSettingsSchema = z.object({
   /** Field → column headers, whose cells are joined by a space. It replaces the suggested mapping. */
   mapping: z
     .partialRecord(importFieldSchema, z.union([headersSchema, z.string().transform((header) => [header])]))

@@ -4,6 +4,7 @@ import { and, eq, gt, isNull, sql } from "drizzle-orm";
 import type { OrganizationContext } from "../../core/context";
 import { cacheStatement } from "../../core/database";
 import { iterateRows } from "../../core/paging";
+import { limitPlaceholder } from "../../core/placeholders";
 import { getRecordColumns, getRecordTable } from "../../core/recordTables";
 import { getEnabledModuleCondition } from "../../core/scope";
 
@@ -21,7 +22,7 @@ const getPageStatement = cacheStatement((database, collection: CollectionName) =
       ),
     )
     .orderBy(table.sequence)
-    .limit(sql.placeholder("limit"))
+    .limit(limitPlaceholder)
     .prepare();
 });
 
