@@ -60,9 +60,7 @@ async function copyRecords(
     });
   }
   await copyRows(context, target, { tableName: getTableName(counters), keyColumn: "rowid", condition });
-  if (entityType === "members") {
-    await copyRows(context, target, { tableName: getTableName(users), keyColumn: "rowid", condition: "true" });
-  }
+  await copyRows(context, target, { tableName: getTableName(users), keyColumn: "rowid", condition: "true" });
 }
 
 export function runOnScratchDatabase<Result>(
