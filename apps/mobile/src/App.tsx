@@ -27,6 +27,7 @@ function AppearanceProvider({ adapters, language, theme, children }: AppearanceP
   const systemLanguage = adapters.system.getLanguageCode() === "it" ? "it" : "en";
   const effectiveLanguage = language === "system" ? systemLanguage : language;
   const i18n = useMemo(() => createI18n(effectiveLanguage), [effectiveLanguage]);
+  useEffect(() => adapters.system.setTheme(theme), [adapters, theme]);
   return (
     <ColorSchemeContext value={theme === "system" ? systemScheme : theme}>
       <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
@@ -60,6 +61,8 @@ export function App({ adapters }: { adapters: Adapters }): ReactElement {
         console.error("The app could not open its storage", error);
         setStartup("failed");
       });
+    } else {
+      adapters.system.hideSplashScreen();
     }
   }, [adapters, startup]);
 

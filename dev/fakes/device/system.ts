@@ -13,6 +13,7 @@ interface SharedFile {
 }
 
 export interface FakeSystem extends SystemAdapter {
+  display: { theme: string; isSplashScreenVisible: boolean };
   sharedFiles: SharedFile[];
   openedUrls: string[];
   getSettingsOpenCount(): number;
@@ -24,6 +25,7 @@ export function createFakeSystem({
   generateId,
   languageCode,
 }: FakeSystemOptions): FakeSystem {
+  const display = { theme: "system", isSplashScreenVisible: true };
   const sharedFiles: SharedFile[] = [];
   const openedUrls: string[] = [];
   let settingsOpenCount = 0;
@@ -44,7 +46,14 @@ export function createFakeSystem({
     async shareFile(uri, mime) {
       sharedFiles.push({ uri, mime });
     },
+    setTheme(theme) {
+      display.theme = theme;
+    },
+    hideSplashScreen() {
+      display.isSplashScreenVisible = false;
+    },
     playHaptic: () => Promise.resolve(),
+    display,
     sharedFiles,
     openedUrls,
     getSettingsOpenCount: () => settingsOpenCount,

@@ -12,5 +12,8 @@ export interface SystemAdapter {
   openUrl(url: string): Promise<void>;
   /** Opens the share sheet, from which the file can also be viewed, printed or saved. */
   shareFile(uri: string, mime: string): Promise<void>;
+  /** Applies the theme to what the system draws: the keyboard, the pickers and the share sheet. */
+  setTheme(theme: "light" | "dark" | "system"): void;
+  hideSplashScreen(): void;
   playHaptic(type: "success" | "error"): Promise<void>;
 }

@@ -23,7 +23,10 @@ export function AppHeader({ navigation, route, options, back }: NativeStackHeade
   const { organization, member } = useProfile();
   const isDashboard = route.name === "Dashboard";
   return (
-    <View style={[styles.header, { paddingTop: insets.top }]}>
+    <View
+      role="banner"
+      style={[styles.header, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
       <Row gap="xs" style={styles.bar}>
         {back && (
           <IconButton icon="arrow-back" color="onHeader" label={t("common.back")} onPress={() => navigation.goBack()} />

@@ -60,7 +60,10 @@ export function DrawerMenu({ navigation, rootRoute, onSelect }: DrawerMenuProps)
 
   return (
     <>
-      <Row gap="md" style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
+      <Row
+        gap="md"
+        style={[styles.header, { paddingTop: insets.top + spacing.md, paddingLeft: insets.left + spacing.md }]}
+      >
         <AppMark size={44} />
         <Column isFlexible>
           <Text variant="strong" color="onHeader" numberOfLines={2}>
@@ -71,7 +74,7 @@ export function DrawerMenu({ navigation, rootRoute, onSelect }: DrawerMenuProps)
           </Text>
         </Column>
       </Row>
-      <DrawerContentScrollView contentContainerStyle={styles.content}>
+      <DrawerContentScrollView contentContainerStyle={[styles.content, { paddingStart: insets.left + spacing.sm }]}>
         {sections.map(({ title, entries }, index) => (
           <View key={index} style={index > 0 && styles.section}>
             {title !== null && (
@@ -104,7 +107,7 @@ export function DrawerMenu({ navigation, rootRoute, onSelect }: DrawerMenuProps)
 
 const useStyles = createStyles((colors) => ({
   header: { paddingHorizontal: spacing.md, paddingBottom: spacing.md, backgroundColor: colors.header },
-  content: { paddingTop: spacing.sm, paddingStart: spacing.sm, paddingEnd: spacing.sm },
+  content: { paddingTop: spacing.sm, paddingEnd: spacing.sm },
   section: { marginTop: spacing.sm, paddingTop: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
   sectionLabel: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   item: {

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ComponentType, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppHeader } from "./AppHeader";
 import { routes, type RouteParams } from "./routes";
@@ -15,12 +17,18 @@ const ATTENTION_ROUTE_NAMES: string[] = ["PendingChanges", "PendingChange", "Con
 /** One stack holds every screen, so any record can link to any other and Back retraces the path. */
 export function MainStack(): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   return (
     <Stack.Navigator
       initialRouteName="Dashboard"
       screenOptions={{ header: (props) => <AppHeader {...props} /> }}
+      screenListeners={{ blur: () => Keyboard.dismiss() }}
       screenLayout={({ route, navigation, children }) => (
-        <Column isFlexible testID={`screen-${route.name}`}>
+        <Column
+          isFlexible
+          testID={`screen-${route.name}`}
+          style={{ paddingLeft: insets.left, paddingRight: insets.right }}
+        >
           <SyncBanner
             onOpenPendingChanges={
               ATTENTION_ROUTE_NAMES.includes(route.name) ? undefined : () => navigation.navigate("PendingChanges")

@@ -9,7 +9,8 @@ export const location: LocationAdapter = {
       return "permission_denied";
     }
     try {
-      const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.High });
+      // Android's settings dialog would otherwise open for every asset of a round.
+      const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.High, mayShowUserSettingsDialog: false });
       return { lat: coords.latitude, lon: coords.longitude };
     } catch {
       // The request rejects when location services are off or the provider has no position.

@@ -3,7 +3,8 @@ import { randomUUID } from "expo-crypto";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { getLocales } from "expo-localization";
 import { shareAsync } from "expo-sharing";
-import { Linking } from "react-native";
+import * as SplashScreen from "expo-splash-screen";
+import { Appearance, Linking } from "react-native";
 
 import packageJson from "../../../package.json";
 import type { SystemAdapter } from "../system";
@@ -34,5 +35,7 @@ export const system: SystemAdapter = {
     await Linking.openURL(url);
   },
   shareFile: (uri, mime) => shareAsync(uri, { mimeType: mime }),
+  setTheme: (theme) => Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
+  hideSplashScreen: SplashScreen.hide,
   playHaptic: (type) => notificationAsync(HAPTIC_TYPES[type]),
 };
