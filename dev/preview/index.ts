@@ -1,8 +1,9 @@
 // Entry point of the browser preview: the phone app with stand-ins for the device. A reload starts from a new device.
-// `?server=` sets the API address and `?language=` the device language.
+// `?server=` sets the API address, `?language=` the device language and `?fontScale=` the system's text size.
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 
+import { applyFontScale, applyNativeControlStyles } from "./phoneStyles";
 import type { Adapters } from "../../apps/mobile/src/adapters";
 import { sqlite } from "../../apps/mobile/src/adapters/expo/sqlite";
 import { App } from "../../apps/mobile/src/App";
@@ -33,4 +34,6 @@ declare global {
 }
 globalThis.preview = previewControls;
 
+applyNativeControlStyles();
+applyFontScale(Number(parameters.get("fontScale") ?? 1));
 registerRootComponent(() => createElement(App, { adapters }));

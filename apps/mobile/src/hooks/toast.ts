@@ -7,3 +7,7 @@ export function showToast(type: keyof typeof VISIBILITY_MS_BY_TYPE, message: str
   Toast.show({ type, text1: message, text2: detail, visibilityTime: VISIBILITY_MS_BY_TYPE[type] });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

@@ -1,4 +1,5 @@
 import { createContext, useContext } from "react";
+import { useTranslation } from "react-i18next";
 
 export interface Confirmation {
   title: string;
@@ -16,4 +17,17 @@ export const ConfirmContext = createContext<RequestConfirmation>(() =>
 /** Returns the function that shows a dialog and resolves with true if the user confirms. */
 export function useConfirm(): RequestConfirmation {
   return useContext(ConfirmContext);
+}
+
+/** Returns the function that asks whether to discard unsaved input. */
+export function useDiscardConfirmation(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirm();
+  return () =>
+    requestConfirmation({
+      title: t("common.leaveForm.title"),
+      message: t("common.leaveForm.message"),
+      confirmLabel: t("common.discard"),
+      isDestructive: true,
+    });
 }

@@ -1,14 +1,14 @@
-import { usePreventRemove, useRoute, type NavigationAction } from "@react-navigation/native";
+import { useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { DefaultValues, FieldValues, UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 
-import { showToast } from "./toast";
+import { hideToast, showToast } from "./toast";
 import { useAccount } from "./useAccount";
 import { useAppNavigation } from "./useAppNavigation";
 import { useAsyncAction } from "./useCommand";
-import { useConfirm } from "./useConfirm";
+import { useLeaveConfirmation } from "./useLeaveConfirmation";
 import { useSchemaForm } from "./useSchemaForm";
 import { createContext, runCommand, type CommandContext } from "../services/context";
 import { deleteDraft, findDraft, saveDraft, type DraftLocation } from "../services/drafts";
@@ -35,7 +35,6 @@ export function useDraftForm<Input extends FieldValues, Output, Base, Result>(
   const { t } = useTranslation();
   const account = useAccount();
   const navigation = useAppNavigation();
-  const requestConfirmation = useConfirm();
   const location: DraftLocation = { route: useRoute(), purpose: "form" };
   const form = useSchemaForm(options.schema, options.defaultValues);
   const [baseRecord, setBaseRecord] = useState(options.baseRecord);
@@ -61,21 +60,10 @@ export function useDraftForm<Input extends FieldValues, Output, Base, Result>(
     });
   }, [form]);
 
-  async function confirmLeaving(action: NavigationAction): Promise<void> {
-    const confirmation = {
-      title: t("common.leaveForm.title"),
-      message: t("common.leaveForm.message"),
-      confirmLabel: t("common.discard"),
-      isDestructive: true,
-    };
-    if (await requestConfirmation(confirmation)) {
-      await deleteDraft(createContext(account), location);
-      navigation.dispatch(action);
-    }
-  }
-  usePreventRemove(form.formState.isDirty, ({ data }) =>
-    isSavedRef.current ? navigation.dispatch(data.action) : void confirmLeaving(data.action),
-  );
+  useLeaveConfirmation(form.formState.isDirty, {
+    isSaved: () => isSavedRef.current,
+    onDiscard: () => deleteDraft(createContext(account), location),
+  });
 
   // Edits that were undone by hand leave a draft behind, although there is nothing to confirm.
   const deleteUnchangedDraft = useEffectEvent(
@@ -92,6 +80,8 @@ export function useDraftForm<Input extends FieldValues, Output, Base, Result>(
       return options.saveValues(context, values, baseRecord);
     });
     isSavedRef.current = true;
+    // The error of an earlier attempt may still be on screen.
+    hideToast();
     (options.onSaved ?? (() => navigation.goBack()))(result);
   });
 

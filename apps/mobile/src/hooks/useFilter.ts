@@ -4,7 +4,11 @@ interface FilterState<Filter> {
   filter: Filter;
   updateFilter: (changes: Partial<Filter>) => void;
   /** Spread these into `ListPage`. */
-  listProps: { search: { value: string; onChangeText: (text: string) => void }; onClearFilters: (() => void) | false };
+  listProps: {
+    search: { value: string; onChangeText: (text: string) => void };
+    onClearFilters: (() => void) | false;
+    filterKey: string;
+  };
 }
 
 /** The search and filters of a list. Every field is optional, and `presetFilter` comes from the route's parameters. */
@@ -17,6 +21,7 @@ export function useFilter<Filter extends { search?: string }>(presetFilter: Filt
     listProps: {
       search: { value: filter.search ?? "", onChangeText: (search) => setFilter({ ...filter, search }) },
       onClearFilters: Object.values(filter).some(Boolean) && (() => setFilter(emptyFilter)),
+      filterKey: JSON.stringify(filter),
     },
   };
 }

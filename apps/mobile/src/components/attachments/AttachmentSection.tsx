@@ -20,6 +20,10 @@ import { FilePickerButtons } from "./FilePickerButtons";
 
 interface AttachmentSectionProps {
   title: string;
+  /** A short fact beside the title. */
+  detail?: string;
+  /** What to attach. */
+  hint?: string;
   ownerType: AttachmentOwnerType;
   owner: AttachmentOwner;
   /** Attachments of other owners can be included; they are shown read-only. */
@@ -30,6 +34,8 @@ interface AttachmentSectionProps {
 /** A saved record's files, with the controls to add and remove them that the member is allowed. */
 export function AttachmentSection({
   title,
+  detail,
+  hint,
   ownerType,
   owner,
   attachments,
@@ -66,7 +72,8 @@ export function AttachmentSection({
   const fileCount = attachments.filter((attachment) => attachment.ownerId === owner.id).length;
 
   return (
-    <Section title={title} gap="md">
+    <Section title={title} detail={detail} gap="md">
+      {!!hint && <Text variant="small">{hint}</Text>}
       {files.length > 0 ? (
         <FileList files={files} />
       ) : (

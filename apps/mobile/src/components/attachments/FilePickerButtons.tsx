@@ -1,12 +1,15 @@
 import { MAX_ATTACHMENTS_PER_RECORD } from "@ottempera/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import type { StoredFile } from "../../adapters/files";
 import { showToast } from "../../hooks/toast";
 import { useFilePicker, type FileSource } from "../../hooks/useFilePicker";
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { useAdapters } from "../../hooks/useRuntime";
-import { Button, Column, Notice, Row, type IconName } from "../ui";
+import { createStyles, radius, spacing } from "../../theme";
+import { Column, Icon, Notice, Text, Touchable, type IconName } from "../ui";
 
 const ICON_BY_SOURCE: Record<FileSource, IconName> = {
   camera: "photo-camera",
@@ -23,25 +26,30 @@ interface FilePickerButtonsProps {
 
 export function FilePickerButtons({ sources, fileCount, onStored }: FilePickerButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { system } = useAdapters();
   const remainingCount = MAX_ATTACHMENTS_PER_RECORD - fileCount;
   const { pickFiles, isCameraDenied } = useFilePicker(remainingCount, onStored);
   return (
     <Column gap="sm">
-      <Row isWrapping>
+      <View style={[styles.sources, !hasLargeText && styles.row]}>
         {sources.map((source) => (
-          <Button
+          <Touchable
             key={source}
-            label={t(`common.files.${source}`)}
-            icon={ICON_BY_SOURCE[source]}
-            variant="secondary"
-            isFlexible
+            aria-label={t(`common.files.${source}`)}
             onPress={() =>
               remainingCount > 0 ? pickFiles(source) : showToast("error", t("errors.attachment_count_exceeded"))
             }
-          />
+            style={[styles.button, !hasLargeText && styles.equalWidth]}
+          >
+            <Icon name={ICON_BY_SOURCE[source]} size={24} color="primary" />
+            <Text variant="label" color="primary" numberOfLines={1} adjustsFontSizeToFit>
+              {t(`common.files.${source}`)}
+            </Text>
+          </Touchable>
         ))}
-      </Row>
+      </View>
       {isCameraDenied && (
         <Notice
           tone="warning"
@@ -52,3 +60,18 @@ export function FilePickerButtons({ sources, fileCount, onStored }: FilePickerBu
     </Column>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  sources: { gap: spacing.sm },
+  row: { flexDirection: "row" },
+  equalWidth: { flex: 1 },
+  button: {
+    alignItems: "center",
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+}));

@@ -44,6 +44,7 @@ export function ChecklistField<Values extends FieldValues>({
                 label={label}
                 placeholder={label}
                 value={item.text}
+                autoFocus={item.text === ""}
                 onChangeText={(text) => updateItem(index, { text })}
                 isInvalid={!!error}
                 accessory={removeButton}

@@ -12,7 +12,7 @@ import {
   type RecordSource,
 } from "../../services/options";
 import { QueryView } from "../layout";
-import { Button, Checkbox, Column, Icon, ListRow, SearchInput, Sheet, Text } from "../ui";
+import { Button, Checkbox, Column, ListRow, SearchInput, Sheet, Text } from "../ui";
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
@@ -70,12 +70,14 @@ function OptionList({ source, selectedValues, isMultiple, onSelect }: OptionList
               title={label}
               description={description}
               hasChevron={false}
-              accessory={isSelected && <Icon name="check" color="primary" />}
+              isSelected={isSelected}
               onPress={() => onSelect(value)}
             />
           );
         })}
-        {options.length === 0 && <Text color="textSecondary">{t("common.noMatch")}</Text>}
+        {options.length === 0 && (
+          <Text color="textSecondary">{t(search === "" ? "common.noOptions" : "common.noMatch")}</Text>
+        )}
         {options.length === MAX_OPTION_COUNT && <Text color="textSecondary">{t("common.searchForMore")}</Text>}
       </View>
     );

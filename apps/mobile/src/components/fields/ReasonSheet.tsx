@@ -2,12 +2,14 @@ import { requiredTextSchema, textSchema } from "@ottempera/domain";
 import type { ReactElement, ReactNode } from "react";
 import { z } from "zod";
 
+import { useDiscardConfirmation } from "../../hooks/useConfirm";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { Button, Column, Sheet } from "../ui";
 import type { FieldLabelProps } from "./FieldFrame";
 import { TextField } from "./TextField";
 
-interface ReasonFormProps extends FieldLabelProps {
+interface ReasonSheetProps extends FieldLabelProps {
+  title: string;
   submitLabel: string;
   isDestructive?: boolean;
   /** The sheet closes when this resolves with a truthy value, as a command does on success. */
@@ -17,14 +19,17 @@ interface ReasonFormProps extends FieldLabelProps {
   children?: ReactNode;
 }
 
-function ReasonForm({
+/** Asks for the reason or comment that goes with an action. Closing it with typed text asks first. */
+export function ReasonSheet({
+  title,
   submitLabel,
   isDestructive,
   onSubmit,
   onClose,
   children,
   ...labelProps
-}: ReasonFormProps): ReactElement {
+}: ReasonSheetProps): ReactElement {
+  const confirmDiscard = useDiscardConfirmation();
   const form = useSchemaForm(z.object({ reason: labelProps.isRequired ? requiredTextSchema : textSchema }), {
     reason: "",
   });
@@ -33,25 +38,25 @@ function ReasonForm({
       onClose();
     }
   });
-  return (
-    <Column gap="lg">
-      <TextField control={form.control} name="reason" multiline {...labelProps} />
-      {children}
-      <Button
-        label={submitLabel}
-        variant={isDestructive ? "danger" : "primary"}
-        isLoading={form.formState.isSubmitting}
-        onPress={submitForm}
-      />
-    </Column>
-  );
-}
 
-/** Asks for the reason or comment that goes with an action. */
-export function ReasonSheet({ title, ...formProps }: ReasonFormProps & { title: string }): ReactElement {
+  async function requestClose(): Promise<void> {
+    if (form.getValues("reason") === "" || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
   return (
-    <Sheet title={title} onClose={formProps.onClose} isForm>
-      <ReasonForm {...formProps} />
+    <Sheet title={title} onClose={() => void requestClose()} isForm>
+      <Column gap="lg">
+        <TextField control={form.control} name="reason" multiline {...labelProps} />
+        {children}
+        <Button
+          label={submitLabel}
+          variant={isDestructive ? "danger" : "primary"}
+          isLoading={form.formState.isSubmitting}
+          onPress={submitForm}
+        />
+      </Column>
     </Sheet>
   );
 }

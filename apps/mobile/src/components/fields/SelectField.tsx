@@ -72,14 +72,21 @@ export function ChoiceField<Values extends FieldValues>({
   control,
   name,
   options,
+  onSelect,
   ...labelProps
-}: FieldProps<Values> & { options: Option[] }): ReactElement {
+}: FieldProps<Values> & { options: Option[]; onSelect?: (value: string) => void }): ReactElement {
   const { field, fieldState } = useController({ control, name });
+
+  function selectValue(value: string): void {
+    field.onChange(value);
+    onSelect?.(value);
+  }
+
   return (
     <FieldFrame {...labelProps} error={fieldState.error?.message}>
       <Row isWrapping style={{ rowGap: 0 }}>
         {options.map(({ value, label }) => (
-          <Chip key={value} label={label} isSelected={field.value === value} onPress={() => field.onChange(value)} />
+          <Chip key={value} label={label} isSelected={field.value === value} onPress={() => selectValue(value)} />
         ))}
       </Row>
     </FieldFrame>

@@ -4,7 +4,8 @@ import Svg, { Circle, Path, Rect } from "react-native-svg";
 import { useColors } from "../../theme";
 
 const SYMBOL_PATH_BY_STATE = {
-  empty: "M112 81 v18 M103 90 h18",
+  create: "M112 81 v18 M103 90 h18",
+  empty: "M104 90 h0.5 M112 90 h0.5 M120 90 h0.5",
   no_match: "M115 93 l6 6 M110 81 a7 7 0 1 0 0.01 0",
   failed: "M112 80 v12 M112 99 v0.5",
 };

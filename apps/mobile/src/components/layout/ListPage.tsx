@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { PagedQuery } from "../../hooks/useQueries";
 import { useRefresh } from "../../hooks/useRefresh";
 import { spacing } from "../../theme";
-import { Column, IconButton, Row, SearchInput } from "../ui";
+import { Column, IconButton, Row, SearchInput, type SearchInputProps } from "../ui";
 import { usePageStyles } from "./Page";
 import { EmptyState, QueryView, type EmptyStateProps } from "./States";
 
@@ -17,13 +17,15 @@ interface ListPageProps<Item> {
     Partial<Pick<PagedQuery<Item>, "hasNextPage" | "fetchNextPage">> & { refetch: () => unknown };
   renderItem: (item: Item) => ReactElement;
   getKey: (item: Item) => string;
-  search?: { value: string; onChangeText: (text: string) => void };
+  search?: SearchInputProps;
   /** The round button beside the search field, and the action of the empty state. */
   addAction?: EmptyStateProps["action"];
   /** One or more `ChipRow`s. */
   filters?: ReactNode;
   /** Set while a search or filter is in effect; an empty list then means "no match". */
   onClearFilters?: (() => void) | false;
+  /** The list scrolls to its top whenever this changes. */
+  filterKey?: string;
   emptyState: Pick<EmptyStateProps, "title" | "message">;
   header?: ReactElement;
   footer?: ReactElement;
@@ -38,6 +40,7 @@ export function ListPage<Item>({
   addAction,
   filters,
   onClearFilters,
+  filterKey,
   emptyState,
   header,
   footer,
@@ -46,6 +49,8 @@ export function ListPage<Item>({
   const { column } = usePageStyles();
   const insets = useSafeAreaInsets();
   const refresh = useRefresh(query.refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [filterKey]);
   const cellStyle = [column, { paddingBottom: spacing.sm }];
 
   const emptyView = onClearFilters ? (
@@ -78,6 +83,7 @@ export function ListPage<Item>({
         {(items) => (
           <FlashList
             {...refresh}
+            ref={listRef}
             data={items}
             renderItem={({ item }) => <View style={cellStyle}>{renderItem(item)}</View>}
             keyExtractor={getKey}

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useErrorMessage } from "../../hooks/useErrorMessage";
-import { createStyles, radius, spacing } from "../../theme";
+import { createStyles, MAX_CONTENT_WIDTH, radius, spacing } from "../../theme";
 import { StateIllustration, type IllustratedState } from "../illustrations/StateIllustration";
 import { Button, Card, Column, Text } from "../ui";
 
@@ -16,7 +16,12 @@ export interface EmptyStateProps {
   illustration?: IllustratedState;
 }
 
-export function EmptyState({ title, message, action, illustration = "empty" }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  title,
+  message,
+  action,
+  illustration = action ? "create" : "empty",
+}: EmptyStateProps): ReactElement {
   const styles = useStyles();
   return (
     <Column align="center" gap="md" style={styles.emptyState}>
@@ -29,7 +34,7 @@ export function EmptyState({ title, message, action, illustration = "empty" }: E
           {message}
         </Text>
       )}
-      {action && <Button {...action} variant={illustration === "empty" ? "primary" : "secondary"} />}
+      {action && <Button {...action} variant={illustration === "create" ? "primary" : "secondary"} />}
     </Column>
   );
 }
@@ -78,6 +83,6 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
 
 const useStyles = createStyles((colors) => ({
   emptyState: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.xxxl },
-  skeleton: { padding: spacing.lg },
+  skeleton: { alignSelf: "center", width: "100%", maxWidth: MAX_CONTENT_WIDTH, padding: spacing.lg },
   line: { height: spacing.md, borderRadius: radius.badge, backgroundColor: colors.inset },
 }));

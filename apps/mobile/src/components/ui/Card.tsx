@@ -37,7 +37,7 @@ interface SectionLabelProps {
 
 export function SectionLabel({ title, detail }: SectionLabelProps): ReactElement {
   return (
-    <Row justify="space-between">
+    <Row justify="space-between" isWrapping style={{ rowGap: 0 }}>
       <Text variant="section" color="textSecondary" role="heading">
         {title}
       </Text>

@@ -19,7 +19,14 @@ interface CheckboxProps {
 
 export function Checkbox({ label, description, isChecked, onChange }: CheckboxProps): ReactElement {
   return (
-    <BaseCheckbox value={label} aria-label={label} isChecked={isChecked} onChange={onChange} style={styles.row}>
+    <BaseCheckbox
+      value={label}
+      aria-label={label}
+      accessibilityHint={description}
+      isChecked={isChecked}
+      onChange={onChange}
+      style={styles.row}
+    >
       <Icon
         name={isChecked ? "check-box" : "check-box-outline-blank"}
         size={26}

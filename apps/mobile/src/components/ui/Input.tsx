@@ -27,6 +27,8 @@ export function Input({ label, icon, accessory, isInvalid = false, ref, ...props
     <BaseInput isInvalid={isInvalid} style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
       {icon && <Icon name={icon} />}
       <BaseInput.Input
+        // "Next" moves the focus, and the keyboard must not close in between.
+        submitBehavior={props.enterKeyHint === "next" ? "submit" : undefined}
         {...props}
         // gluestack types the forwarded ref as the props of the input.
         ref={ref as Ref<TextInputProps>}
@@ -41,13 +43,14 @@ export function Input({ label, icon, accessory, isInvalid = false, ref, ...props
   );
 }
 
-export function SearchInput({
-  value,
-  onChangeText,
-}: {
+export interface SearchInputProps {
   value: string;
   onChangeText: (text: string) => void;
-}): ReactElement {
+  /** Shown while the field is empty. */
+  accessory?: ReactNode;
+}
+
+export function SearchInput({ value, onChangeText, accessory }: SearchInputProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Input
@@ -59,7 +62,13 @@ export function SearchInput({
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"
-      accessory={value !== "" && <IconButton icon="close" label={t("common.clear")} onPress={() => onChangeText("")} />}
+      accessory={
+        value === "" ? (
+          accessory
+        ) : (
+          <IconButton icon="close" label={t("common.clear")} onPress={() => onChangeText("")} />
+        )
+      }
     />
   );
 }
@@ -85,8 +94,6 @@ export const useInputStyles = createStyles((colors) => ({
     paddingRight: spacing.md,
     fontSize: typography.body.fontSize,
     color: colors.text,
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
   multiline: { minHeight: 2 * CONTROL_HEIGHT, verticalAlign: "top" },
 }));

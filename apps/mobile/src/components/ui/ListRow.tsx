@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon, IconTile, type IconName } from "./Icon";
-import { Column } from "./Stack";
+import { Column, Row } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { CONTROL_HEIGHT, spacing, type Tone } from "../../theme";
 
 interface ListRowProps {
@@ -16,6 +17,8 @@ interface ListRowProps {
   accessory?: ReactNode;
   onPress?: () => unknown;
   hasChevron?: boolean;
+  /** Marks the row as the current choice. */
+  isSelected?: boolean;
 }
 
 export function ListRow({
@@ -26,10 +29,12 @@ export function ListRow({
   accessory,
   onPress,
   hasChevron = true,
+  isSelected,
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const Container = onPress ? Touchable : View;
   return (
-    <Container style={styles.row} onPress={onPress && (() => onPress())}>
+    <Container aria-selected={isSelected} style={styles.row} onPress={onPress && (() => onPress())}>
       {icon && <IconTile name={icon} tone={tone} />}
       <Column isFlexible>
         <Text>{title}</Text>
@@ -38,8 +43,10 @@ export function ListRow({
             {description}
           </Text>
         )}
+        {hasLargeText && !!accessory && <Row>{accessory}</Row>}
       </Column>
-      {accessory}
+      {!hasLargeText && accessory}
+      {isSelected && <Icon name="check" color="primary" />}
       {onPress && hasChevron && <Icon name="chevron-right" />}
     </Container>
   );
@@ -54,18 +61,25 @@ interface DetailRowProps {
 
 /** A label and its value; with `onPress`, the value is a link. */
 export function DetailRow({ label, value, onPress }: DetailRowProps): ReactElement | null {
+  const hasLargeText = useHasLargeText();
   if (!value) {
     return null;
   }
   const Container = onPress ? Touchable : View;
   return (
-    <Container style={styles.detailRow} onPress={onPress && (() => onPress())}>
-      <Text variant="small" color="textSecondary" style={styles.label}>
-        {label}
-      </Text>
-      <Text variant={onPress ? "label" : "small"} color={onPress ? "primary" : "text"} style={styles.value}>
-        {value}
-      </Text>
+    <Container accessible style={styles.detailRow} onPress={onPress && (() => onPress())}>
+      <Column isFlexible style={!hasLargeText && styles.columns}>
+        <Text variant="small" color="textSecondary" style={!hasLargeText && styles.label}>
+          {label}
+        </Text>
+        <Text
+          variant={onPress ? "label" : "small"}
+          color={onPress ? "primary" : "text"}
+          style={!hasLargeText && styles.value}
+        >
+          {value}
+        </Text>
+      </Column>
       {onPress && <Icon name="chevron-right" />}
     </Container>
   );
@@ -80,6 +94,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   detailRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingVertical: spacing.sm },
+  columns: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   label: { width: "36%", flexShrink: 0 },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });

@@ -1,10 +1,9 @@
-import { OverlayProvider } from "@gluestack-ui/core/overlay/creator";
 import { useCallback, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
 import { Button } from "./Button";
-import { ModalLayer } from "./Sheet";
+import { ModalLayer, ModalLayerProvider } from "./ModalLayer";
 import { Row } from "./Stack";
 import { Text } from "./Text";
 import { ConfirmContext, type Confirmation } from "../../hooks/useConfirm";
@@ -33,7 +32,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 
   return (
     <ConfirmContext value={requestConfirmation}>
-      <OverlayProvider>
+      <ModalLayerProvider>
         {children}
         {dialog && (
           <ModalLayer placement="center" onClose={() => closeDialog(false)}>
@@ -54,7 +53,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
             </ScrollView>
           </ModalLayer>
         )}
-      </OverlayProvider>
+      </ModalLayerProvider>
     </ConfirmContext>
   );
 }

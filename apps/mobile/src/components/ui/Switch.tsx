@@ -1,10 +1,10 @@
 import { createSwitch } from "@gluestack-ui/core/switch/creator";
 import type { ReactElement } from "react";
-import { Switch as NativeSwitch } from "react-native";
+import { Pressable, StyleSheet, Switch as NativeSwitch } from "react-native";
 
-import { Column, Row } from "./Stack";
+import { Row } from "./Stack";
 import { Text } from "./Text";
-import { MIN_TOUCH_SIZE, spacing, useColors } from "../../theme";
+import { MIN_TOUCH_SIZE, useColors } from "../../theme";
 
 const BaseSwitch = createSwitch({ Root: NativeSwitch });
 
@@ -19,24 +19,30 @@ interface SwitchProps {
 export function Switch({ label, description, isOn, onChange, isDisabled = false }: SwitchProps): ReactElement {
   const colors = useColors();
   return (
-    <Row gap="md" style={{ minHeight: MIN_TOUCH_SIZE }}>
-      <Column isFlexible>
+    <Row gap="md">
+      {/* The text extends the touch target. A screen reader finds it on the switch. */}
+      <Pressable aria-hidden tabIndex={-1} disabled={isDisabled} onPress={() => onChange(!isOn)} style={styles.text}>
         <Text>{label}</Text>
         {!!description && (
           <Text variant="small" color="textSecondary">
             {description}
           </Text>
         )}
-      </Column>
+      </Pressable>
       <BaseSwitch
-        aria-label={label}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={label}
+        accessibilityHint={description}
         value={isOn}
         onToggle={onChange}
         isDisabled={isDisabled}
-        hitSlop={spacing.sm}
         trackColor={{ false: colors.inputBorder, true: colors.primary }}
         thumbColor={colors.onHeader}
       />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { flex: 1, justifyContent: "center", minHeight: MIN_TOUCH_SIZE },
+});

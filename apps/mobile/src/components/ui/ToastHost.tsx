@@ -16,7 +16,11 @@ function ToastCard({ type, text1, text2, isVisible, hide }: ToastConfigParams<un
     return null;
   }
   return (
-    <Touchable role="alert" onPress={() => hide()} style={styles.toast}>
+    <Touchable
+      role="alert"
+      onPress={() => hide()}
+      style={[styles.toast, type === "error" ? styles.error : styles.success]}
+    >
       {type === "error" ? (
         <Icon name="error" color="danger" size={24} />
       ) : (
@@ -48,13 +52,15 @@ const useStyles = createStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
-    width: "92%",
-    maxWidth: MAX_TOAST_WIDTH,
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.toast,
     backgroundColor: colors.card,
     boxShadow: `0 4px 16px -4px ${colors.backdrop}`,
   },
+  error: { width: "92%", maxWidth: MAX_TOAST_WIDTH },
+  // Narrow enough to leave the header's buttons free, because Back is often the next tap.
+  success: { maxWidth: "72%" },
 }));
