@@ -2,7 +2,8 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { enterText, openAppAs, openDrawerEntry, pressControl, selectDate, selectOption } from "../support/app";
 import { createCompany } from "../support/company";
-import { buildChecklistItem, createActivity, createProcess } from "../support/records";
+import { adoptObligation } from "../support/obligations";
+import { buildChecklistItem, createActivity, createProcess, createSite, switchModule } from "../support/records";
 
 let company;
 
@@ -41,9 +42,69 @@ it("completes an activity after its checklist and evidence", async () => {
   await pressControl("Pages signed");
   await pressControl("PDF");
   await screen.findByLabelText(/^Remove .*pdf$/);
-  await pressControl("Complete");
+  await selectOption("Complete", "Complete");
 
   await waitForServerActivities([{ status: "done", checklistItems: [{ outcome: "passed" }] }]);
+});
+
+it("names the failed items before it completes an activity", async () => {
+  await openActivityAs(company.operator, { checklistItems: [buildChecklistItem({ text: "Pages signed" })] });
+  await selectOption("Outcome of Pages signed", "Failed");
+  await screen.findByText("1 of 1");
+
+  await pressControl("Complete");
+
+  expect(await screen.findByText(/1 item failed and will open a non-conformity\./)).toBeOnTheScreen();
+});
+
+it("leaves an activity open when its completion is not confirmed", async () => {
+  const { phone } = await openActivityAs(company.operator);
+  await phone.setAirplaneMode(true);
+
+  await selectOption("Complete", "Cancel");
+
+  expect(await screen.findByText("Offline — 0 changes pending")).toBeVisible();
+});
+
+it("names the evidence that a catalog obligation expects", async () => {
+  await switchModule(company, "fire_safety", true);
+  await adoptObligation(company, "evacuation_drill", { subjects: [{ siteId: (await createSite(company)).id }] });
+  await openAppAs(company, company.operator);
+
+  await pressControl("Fire drill");
+
+  expect(await screen.findByText("Expected: Report with times and participants")).toBeVisible();
+});
+
+describe("a checklist tap", () => {
+  let phone;
+
+  beforeEach(async () => {
+    const checklistItems = [buildChecklistItem({ text: "Pages signed" }), buildChecklistItem({ text: "Totals match" })];
+    ({ phone } = await openActivityAs(company.operator, { checklistItems }));
+  });
+
+  it("shows its tick while the server does not answer", async () => {
+    let releaseResponses;
+    const release = new Promise((resolve) => (releaseResponses = resolve));
+    phone.transport.setFaultSelector(() => ({ type: "slow", release }));
+
+    await pressControl("Pages signed");
+
+    expect(await screen.findByRole("checkbox", { name: "Pages signed", checked: true })).toBeVisible();
+    releaseResponses();
+  });
+
+  it("renders no other row", async () => {
+    // Each render of a row gives its native elements new props objects.
+    const otherRowProps = (await screen.findByLabelText("Totals match")).props;
+
+    await pressControl("Pages signed");
+    await screen.findByRole("checkbox", { name: "Pages signed", checked: true });
+    await waitForServerActivities([{ status: "in_progress" }]);
+
+    expect(Object.is(screen.getByLabelText("Totals match").props, otherRowProps)).toBe(true);
+  });
 });
 
 it("creates a recurring activity from the form", async () => {
@@ -70,6 +131,20 @@ it("names an invalid field and keeps what was typed", async () => {
 
   expect(await screen.findByText("Use at least 3 characters.")).toBeVisible();
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("Ab");
+});
+
+it("hides the error of an earlier attempt once the form is saved", async () => {
+  await openActivityAs(company.officer);
+  await selectOption("More actions", "Edit");
+  await enterText("Title", "Ab");
+  await pressControl("Save");
+  await screen.findByText("Check the fields marked in red.");
+
+  await enterText("Title", "Abatement check");
+  await pressControl("Save");
+
+  await screen.findByRole("heading", { name: "Abatement check" });
+  expect(screen.queryByText("Check the fields marked in red.")).toBeNull();
 });
 
 it("restores an unsaved form after the app is killed", async () => {

@@ -1,6 +1,6 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { enterText, openAppAs, pressControl } from "../support/app";
+import { enterText, openAppAs, openDrawerEntry, pressControl, selectOption } from "../support/app";
 import { createCompany } from "../support/company";
 import { createRound, fetchItems, fetchRecord } from "../support/field";
 import { createAsset } from "../support/records";
@@ -42,7 +42,7 @@ it("completes a round offline with a pass, a failure and an asset not found", as
   await pressControl("Not found");
   await pressControl("Review and complete");
   await screen.findByText("3 of 3");
-  await pressControl("Complete");
+  await selectOption("Complete", "Complete");
   await phone.setAirplaneMode(false);
 
   await waitFor(async () => expect((await fetchRecord(company, `/activities/${round.id}`)).status).toBe("done"));
@@ -76,5 +76,31 @@ it("says why a scanned asset is outside the round", async () => {
 
   expect(await screen.findByRole("alert")).toHaveTextContent(
     /LIFT-1 is not in this round: it is in another category\./,
+  );
+});
+
+it("records a round's result from the asset's own screen", async () => {
+  await phone.setAirplaneMode(false);
+  await openDrawerEntry("Assets");
+  await pressControl("EXT-002");
+
+  await selectOption("Check it for your round", "All passed");
+
+  await waitFor(async () =>
+    expect(await fetchItems(company, `/surveys?activityId=${round.id}`)).toMatchObject([{ result: "passed" }]),
+  );
+});
+
+it("fails the asset when one of its items fails", async () => {
+  await phone.setAirplaneMode(false);
+  await scanLabel(phone, "EXT-001");
+  await openSurveyForm("Add notes or photos");
+  const [failedItemChip] = await screen.findAllByRole("button", { name: "Failed" });
+
+  fireEvent.press(failedItemChip);
+  await pressControl("Save");
+
+  await waitFor(async () =>
+    expect(await fetchItems(company, `/surveys?activityId=${round.id}`)).toMatchObject([{ result: "failed" }]),
   );
 });

@@ -1,6 +1,6 @@
 import { act, screen, waitFor, within } from "@testing-library/react-native";
 
-import { enterText, openAppAs, openDrawerEntry, pressControl } from "../support/app";
+import { enterText, openAppAs, openDrawerEntry, pressControl, selectOption } from "../support/app";
 import { createCompany } from "../support/company";
 import { buildChecklistItem, createActivity } from "../support/records";
 import { createBackup, getServerRecord, injectFaults, updateOnServer } from "../support/sync";
@@ -119,7 +119,7 @@ describe("a rejected edit", () => {
 it("resends everything that a server restore lost in one tap", async () => {
   const restoreBackup = createBackup(company);
   await pressControl("Alarm heard");
-  await pressControl("Complete");
+  await selectOption("Complete", "Complete");
   await openDrawerEntry("Settings");
   await screen.findByText("Up to date");
   await act(() => restoreBackup(phone));

@@ -1,8 +1,14 @@
-import { countDaysBetween, type Activity, type CalendarDate, type Language, type Timestamp } from "@ottempera/domain";
-import { format, parseISO } from "date-fns";
-import { enGB } from "date-fns/locale/en-GB";
-import { it } from "date-fns/locale/it";
-import { formatInTimeZone } from "date-fns-tz";
+import {
+  countDaysBetween,
+  formatDate,
+  formatMoney,
+  formatMonth,
+  formatTimestamp,
+  type Activity,
+  type CalendarDate,
+  type Language,
+  type Timestamp,
+} from "@ottempera/domain";
 import type { TFunction } from "i18next";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,8 +17,6 @@ import { useProfile } from "./useAccount";
 
 /** Further from today than this, a date says more than a number of days. */
 const MAX_RELATIVE_DAYS = 30;
-const LOCALE_BY_LANGUAGE = { en: enGB, it };
-
 export interface Formatter {
   formatDate: (date: CalendarDate) => string;
   formatMonth: (date: CalendarDate) => string;
@@ -30,22 +34,21 @@ export function useLanguage(): Language {
 }
 
 function createFormatter(t: TFunction, language: Language, timeZone: string, today: CalendarDate): Formatter {
-  const locale = LOCALE_BY_LANGUAGE[language];
-  const formatDate = (date: CalendarDate): string => format(parseISO(date), "d MMM yyyy", { locale });
+  const context = { language, timeZone };
   const formatInterval = (monthCount: number): string =>
     monthCount % 12 === 0
       ? t("values.everyYears", { count: monthCount / 12 })
       : t("values.everyMonths", { count: monthCount });
 
   return {
-    formatDate,
     formatInterval,
-    formatMonth: (date) => format(parseISO(date), "MMM", { locale }),
-    formatDateTime: (timestamp) => formatInTimeZone(timestamp, timeZone, "d MMM yyyy, HH:mm", { locale }),
+    formatDate: (date) => formatDate(date, context),
+    formatMonth: (date) => formatMonth(date, context),
+    formatDateTime: (timestamp) => formatTimestamp(timestamp, context),
     formatRelativeDueDate(dueDate) {
       const dayCount = countDaysBetween(today, dueDate);
       if (Math.abs(dayCount) > MAX_RELATIVE_DAYS) {
-        return t("common.due.onDate", { date: formatDate(dueDate) });
+        return t("common.due.onDate", { date: formatDate(dueDate, context) });
       }
       return dayCount === 0
         ? t("common.due.today")
@@ -53,7 +56,7 @@ function createFormatter(t: TFunction, language: Language, timeZone: string, tod
     },
     formatRecurrence: ({ recurrence, intervalMonths }) =>
       intervalMonths === null ? t(`values.recurrence.${recurrence}`) : formatInterval(intervalMonths),
-    formatMoney: (cents) => (cents / 100).toLocaleString(locale.code, { style: "currency", currency: "EUR" }),
+    formatMoney: (cents) => formatMoney(cents, context),
   };
 }
 

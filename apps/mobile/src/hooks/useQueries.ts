@@ -92,13 +92,28 @@ export function usePagedCacheQuery<Item>(
 export function useServerQuery<Data>(
   key: QueryKey,
   fetchData: (context: ServerContext) => Promise<Data>,
+  { isEnabled = true }: { isEnabled?: boolean } = {},
 ): UseQueryResult<Data> {
   const account = useAccount();
   return useQuery({
     queryKey: ["server", ...key],
     queryFn: () => fetchData(createContext(account)),
+    enabled: isEnabled,
     subscribed: useIsFocused(),
   });
+}
+
+/** For a record that may be too old to be cached. It calls the server only when `findCachedData` returns null. */
+export function useCacheOrServerQuery<Data>(
+  key: QueryKey,
+  findCachedData: (context: QueryContext) => Promise<Data | null>,
+  fetchData: (context: ServerContext) => Promise<Data>,
+): Pick<UseQueryResult<Data>, "data" | "error"> & { refetch: () => unknown; isCached: boolean } {
+  const cacheQuery = useCacheQuery(key, findCachedData);
+  const isCached = cacheQuery.data !== null;
+  const serverQuery = useServerQuery(key, fetchData, { isEnabled: !isCached });
+  const { data, error, refetch } = isCached ? cacheQuery : serverQuery;
+  return { data: data ?? undefined, error, refetch, isCached };
 }
 
 export function usePagedServerQuery<Item>(

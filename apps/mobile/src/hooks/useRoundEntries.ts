@@ -10,8 +10,8 @@ export function useRoundEntries(round: Activity): UseQueryResult<RoundEntry[]> {
   const cacheQuery = useCacheQuery(["listCachedRoundEntries", round.id, round.siteId], (context) =>
     listCachedRoundEntries(context, round),
   );
-  const serverQuery = useServerQuery(["fetchRoundEntries", round.id, isCached], async (context) =>
-    isCached ? [] : fetchRoundEntries(context, round),
-  );
+  const serverQuery = useServerQuery(["fetchRoundEntries", round.id], (context) => fetchRoundEntries(context, round), {
+    isEnabled: !isCached,
+  });
   return isCached ? cacheQuery : serverQuery;
 }

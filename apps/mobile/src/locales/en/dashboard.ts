@@ -24,11 +24,4 @@ export const dashboard = {
     monthEmpty: "{{month}}: nothing due",
     omittedModules: "Not counted, because turned off: {{modules}}.",
   },
-  setup: {
-    title: "Set up your organisation",
-    units: "Add units",
-    people: "Invite people",
-    modules: "Turn on modules",
-    import: "Import spreadsheets",
-  },
 };

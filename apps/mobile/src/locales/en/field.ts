@@ -127,6 +127,7 @@ export const field = {
       recorded: "No results recorded",
       not_passed: "No problems recorded",
     },
+    recordResult: "Check it for your round",
     review: "Review and complete",
     itemsToCheck: "What to check",
     conditionWillChange: "Recorded condition: {{condition}}. Passing this asset changes it to Good.",

@@ -26,11 +26,4 @@ export const dashboard: typeof english = {
     monthEmpty: "{{month}}: nessuna scadenza",
     omittedModules: "Non conteggiati perché disattivati: {{modules}}.",
   },
-  setup: {
-    title: "Configura l'organizzazione",
-    units: "Aggiungi le unità",
-    people: "Invita le persone",
-    modules: "Attiva i moduli",
-    import: "Importa i fogli di calcolo",
-  },
 };

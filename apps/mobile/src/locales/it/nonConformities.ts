@@ -19,7 +19,7 @@ export const nonConformities: typeof english = {
   descriptionHint:
     "Viene salvata con il tuo nome. Per una segnalazione riservata usa il canale di whistleblowing in Presidi 231.",
   severity: "Gravità",
-  assignee: "Assegnatario",
+  assignee: "Incaricato",
   dueDate: "Scadenza",
   isModelViolation: "Violazione del Modello 231",
   violationHint:

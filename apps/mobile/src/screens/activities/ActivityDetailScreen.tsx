@@ -1,4 +1,4 @@
-import { canPerformActivity, isActivityFinished } from "@ottempera/domain";
+import { canPerformActivity, findObligation, isActivityFinished } from "@ottempera/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,8 +10,10 @@ import { NonConformitySection } from "../../components/nonConformities/NonConfor
 import { Notice } from "../../components/ui";
 import { useProfile } from "../../hooks/useAccount";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
-import { useCacheQuery } from "../../hooks/useQueries";
-import { getActivityDetail, type ActivityDetail } from "../../services/activities/detail";
+import { useLanguage } from "../../hooks/useFormatter";
+import { useCacheOrServerQuery } from "../../hooks/useQueries";
+import type { ActivityDetail } from "../../services/activities/detail";
+import { fetchActivityDetail, findCachedActivityDetail } from "../../services/activities/history";
 import type { ScreenProps } from "../routeTypes";
 import { DetailsSection, OutcomeSection } from "./ActivityFacts";
 import { ActivityMenu } from "./ActivityMenu";
@@ -21,8 +23,10 @@ import { CompleteButton } from "./CompleteButton";
 function ActivityDetailView({ detail }: { detail: ActivityDetail }): ReactElement {
   const { t } = useTranslation();
   const { member } = useProfile();
+  const language = useLanguage();
   const getErrorMessage = useErrorMessage();
-  const { activity, attachments, completionBlockers } = detail;
+  const { activity, process, attachments, completionBlockers } = detail;
+  const expectedEvidence = findObligation(process.obligationKey)?.evidence[language];
   const isFinished = isActivityFinished(activity);
   const isPerformable = !isFinished && canPerformActivity(member, activity);
 
@@ -45,6 +49,8 @@ function ActivityDetailView({ detail }: { detail: ActivityDetail }): ReactElemen
       )}
       <AttachmentSection
         title={t("activities.evidence")}
+        detail={activity.requiresEvidence ? t("activities.evidenceIsRequired") : undefined}
+        hint={expectedEvidence && t("activities.expectedEvidence", { evidence: expectedEvidence })}
         ownerType="activity"
         owner={activity}
         attachments={attachments}
@@ -57,6 +63,10 @@ function ActivityDetailView({ detail }: { detail: ActivityDetail }): ReactElemen
 
 export function ActivityDetailScreen({ route }: ScreenProps<"ActivityDetail">): ReactElement {
   const { activityId } = route.params;
-  const query = useCacheQuery(["getActivityDetail", activityId], (context) => getActivityDetail(context, activityId));
+  const query = useCacheOrServerQuery(
+    ["activityDetail", activityId],
+    (context) => findCachedActivityDetail(context, activityId),
+    (context) => fetchActivityDetail(context, activityId),
+  );
   return <QueryView query={query}>{(detail) => <ActivityDetailView detail={detail} />}</QueryView>;
 }

@@ -13,12 +13,12 @@ import {
   SwitchField,
   TextField,
 } from "../../components/fields";
-import { Page, QueryView } from "../../components/layout";
+import { EmptyState, Page, QueryView } from "../../components/layout";
 import { Button } from "../../components/ui";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { useSnapshotQuery } from "../../hooks/useQueries";
 import { useScreenTitle } from "../../hooks/useScreenTitle";
-import { findRecord, getRecord } from "../../services/records";
+import { findRecord, getRecord, listRecords } from "../../services/records";
 import type { ScreenProps } from "../routeTypes";
 import {
   activityFormSchema,
@@ -138,14 +138,30 @@ function ActivityForm({ activity, presetValues }: ActivityFormProps): ReactEleme
   );
 }
 
-export function ActivityFormScreen({ route }: ScreenProps<"ActivityForm">): ReactElement {
+export function ActivityFormScreen({ route, navigation }: ScreenProps<"ActivityForm">): ReactElement {
+  const { t } = useTranslation();
   const { activityId, ...presetIds } = route.params;
   const query = useSnapshotQuery(async (context) => {
     const process = await findRecord(context, "processes", presetIds.processId);
     return {
+      hasProcesses: (await listRecords(context, "processes", undefined, 1)).length > 0,
       activity: activityId ? await getRecord(context, "activities", activityId) : null,
       presetValues: { ...presetIds, title: process?.title ?? "", assigneeId: process?.ownerId ?? context.member.id },
     };
   });
-  return <QueryView query={query}>{(props) => <ActivityForm {...props} />}</QueryView>;
+  return (
+    <QueryView query={query}>
+      {({ hasProcesses, ...props }) =>
+        hasProcesses || props.activity ? (
+          <ActivityForm {...props} />
+        ) : (
+          <EmptyState
+            title={t("activities.noProcesses")}
+            message={t("activities.processRequired")}
+            action={{ label: t("dashboard.createFirstProcess"), onPress: () => navigation.replace("ProcessForm") }}
+          />
+        )
+      }
+    </QueryView>
+  );
 }

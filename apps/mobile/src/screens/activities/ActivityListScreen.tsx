@@ -1,16 +1,20 @@
+import { getYear, parseISO } from "date-fns";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActivityCard } from "../../components/activities/ActivityCard";
 import { FilterChip } from "../../components/fields";
 import { ListPage } from "../../components/layout";
-import { Chip, ChipRow } from "../../components/ui";
+import { Card, Chip, ChipRow, ListRow } from "../../components/ui";
 import { usePermission, useProfile } from "../../hooks/useAccount";
+import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useFilter } from "../../hooks/useFilter";
 import { useModuleOptions } from "../../hooks/useModuleOptions";
 import { usePagedCacheQuery } from "../../hooks/useQueries";
+import type { ActivityHistoryFilter } from "../../services/activities/history";
 import { ACTIVITY_VIEWS, listActivities, type ActivityFilter } from "../../services/activities/list";
 import type { ScreenProps } from "../routeTypes";
+import { RecordFilterChips } from "./RecordFilterChips";
 
 interface ActivityFiltersProps {
   filter: ActivityFilter;
@@ -58,28 +62,25 @@ function ActivityFilters({ filter, onChange }: ActivityFiltersProps): ReactEleme
           value={filter.moduleKey}
           onChange={(moduleKey) => onChange({ moduleKey })}
         />
-        <FilterChip
-          label={t("activities.site")}
-          source={{ collection: "sites" }}
-          value={filter.siteId}
-          onChange={(siteId) => onChange({ siteId })}
-        />
-        <FilterChip
-          label={t("activities.process")}
-          source={{ collection: "processes" }}
-          value={filter.processId}
-          onChange={(processId) => onChange({ processId })}
-        />
-        {seesAllAssignees && !isMine && (
-          <FilterChip
-            label={t("activities.assignee")}
-            source={{ collection: "members" }}
-            value={filter.assigneeId}
-            onChange={(assigneeId) => onChange({ assigneeId })}
-          />
-        )}
+        <RecordFilterChips filter={filter} onChange={onChange} hasAssigneeChip={seesAllAssignees && !isMine} />
       </ChipRow>
     </>
+  );
+}
+
+function HistoryLink(filter: Omit<ActivityHistoryFilter, "year">): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const previousYear = getYear(parseISO(useProfile().today)) - 1;
+  return (
+    <Card style={{ paddingVertical: 0 }}>
+      <ListRow
+        icon="history"
+        title={t("activities.history.title")}
+        description={t("activities.history.hint")}
+        onPress={() => navigation.navigate("ActivityHistory", { ...filter, year: previousYear })}
+      />
+    </Card>
   );
 }
 
@@ -90,7 +91,7 @@ export function ActivityListScreen({ route, navigation }: ScreenProps<"ActivityL
   const query = usePagedCacheQuery(["listActivities", filter], (context, range) =>
     listActivities(context, filter, range),
   );
-  const { processId, siteId, assetId } = filter;
+  const { view, assigneeId, processId, siteId, assetId } = filter;
   return (
     <ListPage
       {...listProps}
@@ -98,6 +99,11 @@ export function ActivityListScreen({ route, navigation }: ScreenProps<"ActivityL
       getKey={({ activity }) => activity.id}
       renderItem={(summary) => <ActivityCard summary={summary} />}
       filters={<ActivityFilters filter={filter} onChange={updateFilter} />}
+      header={
+        view === "done" || view === "cancelled" ? (
+          <HistoryLink status={view} assigneeId={assigneeId} processId={processId} siteId={siteId} />
+        ) : undefined
+      }
       addAction={
         canCreate && {
           label: t("activities.new"),

@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { DateField } from "../../components/fields";
-import { Button, Column, Sheet } from "../../components/ui";
+import { Button, Column, Notice, Sheet } from "../../components/ui";
 import { showToast } from "../../hooks/toast";
 import { useCommand } from "../../hooks/useCommand";
+import { useConfirm } from "../../hooks/useConfirm";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useAdapters } from "../../hooks/useRuntime";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
@@ -15,7 +16,12 @@ import type { ActivityDetail } from "../../services/activities/detail";
 
 const expiryFormSchema = z.object({ expiryDate: calendarDateSchema });
 
-function ExpiryForm({ onSubmit }: { onSubmit: (expiryDate: CalendarDate) => Promise<void> }): ReactElement {
+interface ExpiryFormProps {
+  consequences: string[];
+  onSubmit: (expiryDate: CalendarDate) => Promise<void>;
+}
+
+function ExpiryForm({ consequences, onSubmit }: ExpiryFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(expiryFormSchema, {});
   return (
@@ -27,6 +33,7 @@ function ExpiryForm({ onSubmit }: { onSubmit: (expiryDate: CalendarDate) => Prom
         hint={t("activities.expiryHint")}
         isRequired
       />
+      <Notice tone="info" messages={consequences} />
       <Button label={t("activities.complete")} onPress={form.handleSubmit(({ expiryDate }) => onSubmit(expiryDate))} />
     </Column>
   );
@@ -37,8 +44,14 @@ export function CompleteButton({ detail: { activity, completionBlockers } }: { d
   const { t } = useTranslation();
   const { system } = useAdapters();
   const getErrorMessage = useErrorMessage();
+  const requestConfirmation = useConfirm();
   const runComplete = useCommand(completeActivity);
   const [isAskingExpiry, setIsAskingExpiry] = useState(false);
+  const failedCount = activity.checklistItems.filter(({ outcome }) => outcome === "failed").length;
+  const consequences = [
+    t("activities.completion.final"),
+    ...(failedCount > 0 ? [t("activities.completion.failedItems", { count: failedCount })] : []),
+  ];
 
   async function saveCompletion(expiryDate?: CalendarDate): Promise<void> {
     if (await runComplete(activity.id, expiryDate)) {
@@ -48,11 +61,16 @@ export function CompleteButton({ detail: { activity, completionBlockers } }: { d
   }
 
   async function startCompletion(): Promise<void> {
+    const confirmation = {
+      title: t("activities.completion.title"),
+      message: consequences.join("\n\n"),
+      confirmLabel: t("activities.complete"),
+    };
     if (completionBlockers.length > 0) {
       showToast("error", completionBlockers.map(getErrorMessage).join("\n"));
     } else if (requiresExpiryDate(activity)) {
       setIsAskingExpiry(true);
-    } else {
+    } else if (await requestConfirmation(confirmation)) {
       await saveCompletion();
     }
   }
@@ -62,7 +80,7 @@ export function CompleteButton({ detail: { activity, completionBlockers } }: { d
       <Button label={t("activities.complete")} icon="check" onPress={startCompletion} />
       {isAskingExpiry && (
         <Sheet title={activity.title} onClose={() => setIsAskingExpiry(false)} isForm>
-          <ExpiryForm onSubmit={saveCompletion} />
+          <ExpiryForm consequences={consequences} onSubmit={saveCompletion} />
         </Sheet>
       )}
     </>

@@ -7,7 +7,7 @@ import { OpenActivitySection } from "../../components/field/OpenActivitySection"
 import { HeaderMenu, Page, QueryView } from "../../components/layout";
 import { NonConformitySection } from "../../components/nonConformities/NonConformitySection";
 import { Button, DetailRow, Section } from "../../components/ui";
-import { usePermission } from "../../hooks/useAccount";
+import { usePermission, useProfile } from "../../hooks/useAccount";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useArchiveAction } from "../../hooks/useArchiveAction";
 import { useFormatter, useLanguage } from "../../hooks/useFormatter";
@@ -16,6 +16,7 @@ import { archiveAsset } from "../../services/assets/commands";
 import { getAssetDetail, type AssetDetail } from "../../services/assets/detail";
 import type { ScreenProps } from "../routeTypes";
 import { AssetPhotos, SurveyHistory } from "./AssetHistory";
+import { RoundPrompt } from "./RoundPrompt";
 
 function AssetMenu({ asset, isEditable }: { asset: Asset; isEditable: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -76,7 +77,11 @@ function AssetFacts({ asset, site }: AssetDetail): ReactElement {
 function AssetDetailView({ detail }: { detail: AssetDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { member } = useProfile();
   const { asset, rounds } = detail;
+  const [nextOwnRound] = rounds
+    .filter(({ assigneeId }) => assigneeId === member.id)
+    .sort((first, second) => first.dueDate.localeCompare(second.dueDate));
   const isEditable = usePermission("sites.write") && asset.archivedAt === null;
   const footer = isEditable && (
     <Button
@@ -89,6 +94,7 @@ function AssetDetailView({ detail }: { detail: AssetDetail }): ReactElement {
     <Page footer={footer}>
       <AssetMenu asset={asset} isEditable={isEditable} />
       <AssetCard asset={asset} />
+      {nextOwnRound && <RoundPrompt round={nextOwnRound} asset={asset} />}
       <AssetFacts {...detail} />
       <NonConformitySection assetId={asset.id} />
       <AssetPhotos {...detail} />

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { AssetCard } from "../../components/field/AssetCard";
 import { FilterChip } from "../../components/fields";
 import { HeaderMenu, ListPage } from "../../components/layout";
-import { ChipRow } from "../../components/ui";
+import { ChipRow, IconButton } from "../../components/ui";
 import { usePermission } from "../../hooks/useAccount";
 import { useCategoryOptions } from "../../hooks/useCategoryOptions";
 import { useFilter } from "../../hooks/useFilter";
@@ -54,11 +54,18 @@ export function AssetListScreen({ route, navigation }: ScreenProps<"AssetList">)
   const { filter, updateFilter, listProps } = useFilter<AssetFilter>(route.params);
   const query = usePagedCacheQuery(["listAssets", filter], (context, range) => listAssets(context, filter, range));
   const { siteId, category } = filter;
+  const scanButton = (
+    <IconButton
+      icon="qr-code-scanner"
+      color="primary"
+      label={t("field.scanner.title")}
+      onPress={() => navigation.navigate("Scanner")}
+    />
+  );
   return (
     <>
       <HeaderMenu
         actions={[
-          { label: t("field.scanner.title"), icon: "qr-code-scanner", onPress: () => navigation.navigate("Scanner") },
           canImport && {
             label: t("navigation.dataTransfer"),
             icon: "import-export",
@@ -68,6 +75,7 @@ export function AssetListScreen({ route, navigation }: ScreenProps<"AssetList">)
       />
       <ListPage
         {...listProps}
+        search={{ ...listProps.search, accessory: scanButton }}
         query={query}
         getKey={({ asset }) => asset.id}
         renderItem={(summary) => (

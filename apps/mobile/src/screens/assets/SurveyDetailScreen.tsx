@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ActivityLinkRow } from "../../components/activities/ActivityLinkRow";
 import { AttachmentSection } from "../../components/attachments/AttachmentSection";
 import { PhotoSection } from "../../components/field/PhotoSection";
 import { HeaderMenu, Page, QueryView, RecordCard } from "../../components/layout";
@@ -8,7 +9,7 @@ import { NonConformitySection } from "../../components/nonConformities/NonConfor
 import { DetailRow, ListRow, Section, StatusBadge, Text } from "../../components/ui";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useFormatter } from "../../hooks/useFormatter";
-import { useCacheQuery, useServerQuery } from "../../hooks/useQueries";
+import { useCacheOrServerQuery } from "../../hooks/useQueries";
 import { formatCoordinates } from "../../services/sites/coordinates";
 import { fetchSurveyDetail, findCachedSurveyDetail, type SurveyDetail } from "../../services/surveys/history";
 import type { ScreenProps } from "../routeTypes";
@@ -32,13 +33,7 @@ function SurveyFacts({ survey, asset, surveyor, round }: SurveyDetail): ReactEle
         value={asset.name ?? asset.code}
         onPress={() => navigation.push("AssetDetail", { assetId: asset.id })}
       />
-      {round && (
-        <DetailRow
-          label={t("field.round.title")}
-          value={round.title}
-          onPress={() => navigation.push("ActivityDetail", { activityId: round.id })}
-        />
-      )}
+      <ActivityLinkRow label={t("field.round.title")} activityId={survey.activityId} cachedActivity={round} />
     </Section>
   );
 }
@@ -80,19 +75,14 @@ function SurveyDetailView({ detail, isCached }: { detail: SurveyDetail; isCached
   );
 }
 
-function UncachedSurvey({ surveyId }: { surveyId: string }): ReactElement {
-  const query = useServerQuery(["fetchSurveyDetail", surveyId], (context) => fetchSurveyDetail(context, surveyId));
-  return <QueryView query={query}>{(detail) => <SurveyDetailView detail={detail} isCached={false} />}</QueryView>;
-}
-
 export function SurveyDetailScreen({ route }: ScreenProps<"SurveyDetail">): ReactElement {
   const { surveyId } = route.params;
-  const query = useCacheQuery(["findCachedSurveyDetail", surveyId], (context) =>
-    findCachedSurveyDetail(context, surveyId),
+  const query = useCacheOrServerQuery(
+    ["surveyDetail", surveyId],
+    (context) => findCachedSurveyDetail(context, surveyId),
+    (context) => fetchSurveyDetail(context, surveyId),
   );
   return (
-    <QueryView query={query}>
-      {(detail) => (detail ? <SurveyDetailView detail={detail} isCached /> : <UncachedSurvey surveyId={surveyId} />)}
-    </QueryView>
+    <QueryView query={query}>{(detail) => <SurveyDetailView detail={detail} isCached={query.isCached} />}</QueryView>
   );
 }

@@ -1,6 +1,6 @@
 import { checklistOutcomeSchema, conditionSchema } from "@ottempera/domain";
 import type { ReactElement } from "react";
-import { useWatch, type Control } from "react-hook-form";
+import { useController, useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { AssetCard } from "../../components/field/AssetCard";
@@ -27,7 +27,8 @@ import {
 
 function RoundFields({ control }: { control: Control<SurveyFormValues, unknown, unknown> }): ReactElement {
   const { t } = useTranslation();
-  const [items, result] = useWatch({ control, name: ["checklistOutcomes", "result"] });
+  const items = useWatch({ control, name: "checklistOutcomes" });
+  const { field: resultField } = useController({ control, name: "result" });
   const resultOptions = useStatusOptions(inspectedResultSchema.options);
   // The short label keeps an item's three outcomes on one line of a narrow phone.
   const outcomeOptions = [
@@ -45,6 +46,7 @@ function RoundFields({ control }: { control: Control<SurveyFormValues, unknown, 
               name={`checklistOutcomes.${index}.outcome`}
               label={text}
               options={outcomeOptions}
+              onSelect={(outcome) => outcome === "failed" && resultField.onChange("failed")}
             />
           ))}
         </Section>
@@ -53,7 +55,7 @@ function RoundFields({ control }: { control: Control<SurveyFormValues, unknown, 
         control={control}
         name="result"
         label={t("field.survey.result")}
-        hint={result === "failed" ? t("field.survey.nonConformityHint") : undefined}
+        hint={resultField.value === "failed" ? t("field.survey.nonConformityHint") : undefined}
         options={resultOptions}
         isRequired
       />

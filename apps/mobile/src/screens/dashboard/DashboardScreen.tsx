@@ -7,8 +7,10 @@ import { ScanCard } from "./ScanCard";
 import { SyncLine } from "./SyncLine";
 import { ActivityCard } from "../../components/activities/ActivityCard";
 import { ComplianceCard } from "../../components/activities/ComplianceCard";
+import { AcknowledgementNotice } from "../../components/controls/AcknowledgementNotice";
 import { Page, QueryView } from "../../components/layout";
 import { ReassignmentNotice } from "../../components/organization/ReassignmentNotice";
+import { SetupSection } from "../../components/organization/SetupSection";
 import { Button, Column, SectionLabel } from "../../components/ui";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useCacheQuery } from "../../hooks/useQueries";
@@ -26,11 +28,13 @@ function DashboardView({ dashboard }: { dashboard: Dashboard }): ReactElement {
       <ReassignmentNotice />
       {dashboard.hasSites && <ScanCard />}
       {hasCounts && <CountTiles dashboard={dashboard} />}
+      <AcknowledgementNotice />
       {hasActivities ? (
         <ComplianceCard compliance={dashboard.compliance} />
       ) : (
         <EmptyDashboard hasProcesses={dashboard.hasProcesses} />
       )}
+      <SetupSection hasActivities={hasActivities} />
       {urgentActivities.length > 0 && (
         <Column gap="sm">
           <SectionLabel title={t("dashboard.mostUrgent")} />

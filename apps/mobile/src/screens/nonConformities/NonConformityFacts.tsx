@@ -2,6 +2,7 @@ import type { Member, Timestamp } from "@ottempera/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ActivityLinkRow } from "../../components/activities/ActivityLinkRow";
 import { DetailRow, Notice, Section, Timeline, type TimelineEntry } from "../../components/ui";
 import { usePermission } from "../../hooks/useAccount";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
@@ -90,13 +91,11 @@ export function DetailsSection({
           onPress={() => navigation.navigate("SurveyDetail", { surveyId })}
         />
       )}
-      {activity && (
-        <DetailRow
-          label={t("values.entityType.activity")}
-          value={activity.title}
-          onPress={() => navigation.navigate("ActivityDetail", { activityId: activity.id })}
-        />
-      )}
+      <ActivityLinkRow
+        label={t("values.entityType.activity")}
+        activityId={nonConformity.activityId}
+        cachedActivity={activity}
+      />
       {process && (
         <DetailRow
           label={t(process.type === "legal_obligation" ? "nonConformities.obligation" : "values.entityType.process")}

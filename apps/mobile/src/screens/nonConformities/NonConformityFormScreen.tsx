@@ -101,14 +101,18 @@ function NonConformityForm({ nonConformity, activity, presetValues }: NonConform
         options={severitySchema.options.map((value) => ({ value, label: t(`values.severity.${value}`) }))}
       />
       {!nonConformity && !activity?.siteId && <LocationFields form={form} />}
-      <SelectField
-        control={control}
-        name="assigneeId"
-        label={t("nonConformities.assignee")}
-        source={{ collection: "members", permission: "nonConformities.open" }}
-        isNullable
-      />
-      <DateField control={control} name="dueDate" label={t("nonConformities.dueDate")} />
+      {canWrite && (
+        <>
+          <SelectField
+            control={control}
+            name="assigneeId"
+            label={t("nonConformities.assignee")}
+            source={{ collection: "members", permission: "nonConformities.open" }}
+            isNullable
+          />
+          <DateField control={control} name="dueDate" label={t("nonConformities.dueDate")} />
+        </>
+      )}
       {canWrite && !activity && !nonConformity?.activityId && (
         <SelectField
           control={control}

@@ -14,9 +14,10 @@ import { Badge, Button, Chip, ChipRow, StatusBadge } from "../../components/ui";
 import { useProfile } from "../../hooks/useAccount";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useFilter } from "../../hooks/useFilter";
-import { useCacheQuery } from "../../hooks/useQueries";
+import { useCacheOrServerQuery } from "../../hooks/useQueries";
 import { useRoundEntries } from "../../hooks/useRoundEntries";
-import { getRecord } from "../../services/records";
+import { fetchActivity } from "../../services/activities/history";
+import { findRecord } from "../../services/records";
 import { filterRoundEntries, ROUND_VIEWS, type RoundView } from "../../services/rounds/views";
 import type { ScreenProps } from "../routeTypes";
 import { AnswerSheet } from "./AnswerSheet";
@@ -74,6 +75,7 @@ function RoundAssets({ round, initialView }: { round: Activity; initialView: Rou
         renderItem={(entry) => (
           <AssetCard asset={entry.asset} badge={<ResultBadge {...entry} />} onPress={() => openEntry(entry)} />
         )}
+        filterKey={view + listProps.filterKey}
         filters={<ChipRow>{viewChips}</ChipRow>}
         emptyState={{ title: t(`field.round.empty.${view}`) }}
         footer={isPerformable && entries && countRemainingAssets(entries) === 0 ? reviewButton : undefined}
@@ -87,8 +89,10 @@ function RoundAssets({ round, initialView }: { round: Activity; initialView: Rou
 
 export function RoundAssetsScreen({ route }: ScreenProps<"RoundAssets">): ReactElement {
   const { activityId, view } = route.params;
-  const query = useCacheQuery(["getRecord", "activities", activityId], (context) =>
-    getRecord(context, "activities", activityId),
+  const query = useCacheOrServerQuery(
+    ["activity", activityId],
+    (context) => findRecord(context, "activities", activityId),
+    (context) => fetchActivity(context, activityId),
   );
   return <QueryView query={query}>{(round) => <RoundAssets round={round} initialView={view} />}</QueryView>;
 }

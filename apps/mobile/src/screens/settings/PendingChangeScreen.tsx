@@ -36,7 +36,7 @@ export function PendingChangeDetail({ change }: { change: PendingChange | null }
   const adapters = useAdapters();
   if (!change) {
     const backAction = { label: t("common.back"), onPress: () => navigation.goBack() };
-    return <EmptyState title={t("settings.pending.resolved")} action={backAction} />;
+    return <EmptyState illustration="empty" title={t("settings.pending.resolved")} action={backAction} />;
   }
   const files = change.items
     .flatMap((item) => item.file ?? [])

@@ -19,7 +19,7 @@ function SiteCard({ site, unit, assetCount }: SiteSummary): ReactElement {
       title={site.name}
       facts={[
         { icon: "place", text: site.addressText },
-        { icon: "account-tree", text: unit?.name },
+        { icon: "business", text: unit?.name },
         { icon: "inventory-2", text: t("field.site.assetCount", { count: assetCount }) },
       ]}
       onPress={() => navigation.navigate("SiteDetail", { siteId: site.id })}
@@ -27,10 +27,10 @@ function SiteCard({ site, unit, assetCount }: SiteSummary): ReactElement {
   );
 }
 
-export function SiteListScreen({ navigation }: ScreenProps<"SiteList">): ReactElement {
+export function SiteListScreen({ route, navigation }: ScreenProps<"SiteList">): ReactElement {
   const { t } = useTranslation();
   const canCreate = usePermission("sites.write");
-  const { filter, updateFilter, listProps } = useFilter<SiteFilter>(undefined);
+  const { filter, updateFilter, listProps } = useFilter<SiteFilter>(route.params);
   const query = usePagedCacheQuery(["listSites", filter], (context, range) => listSites(context, filter, range));
   return (
     <ListPage

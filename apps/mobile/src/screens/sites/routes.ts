@@ -1,10 +1,11 @@
+import type { SiteFilter } from "../../services/sites/list";
 import type { RouteTable } from "../routeTypes";
 import { SiteDetailScreen } from "./SiteDetailScreen";
 import { SiteFormScreen } from "./SiteFormScreen";
 import { SiteListScreen } from "./SiteListScreen";
 
 export type SiteRouteParams = {
-  SiteList: undefined;
+  SiteList: SiteFilter | undefined;
   SiteDetail: { siteId: string };
   /** With `siteId` it edits. */
   SiteForm: { siteId?: string };
