@@ -125,7 +125,7 @@ it("creates and revokes a delegation", async () => {
   await pressControl("Delegations");
   await pressControl("New delegation");
   await selectOption("Substitute", "Test officer");
-  await selectDate("Last day", "2027-01-20");
+  await selectDate("To", "2027-01-20");
   await pressControl("Save");
   await screen.findByText("In force");
 
@@ -133,4 +133,37 @@ it("creates and revokes a delegation", async () => {
   await pressControl("Revoke");
 
   expect(await screen.findByText("Revoked")).toBeVisible();
+});
+
+it("lets an officer request an authorisation from Approvals", async () => {
+  await openAppAs(company, company.officer);
+  await openDrawerEntry("Approvals");
+
+  await pressControl("Request an authorisation");
+  await enterText("Title", "New compressor");
+  await pressControl("Save");
+
+  expect(await screen.findByLabelText("Submit for approval")).toBeVisible();
+});
+
+it("shows on a pending process that its amount is over the approver's limit", async () => {
+  await createPendingRequest(company, { title: "New compressor", amountCents: 100_000 });
+  await openAppAs(company, company.officer);
+  await openDrawerEntry("Processes");
+
+  await pressControl("New compressor");
+
+  expect(await screen.findByText(/^The amount is above the approval limit of Test approver/)).toBeVisible();
+});
+
+it("leads an admin from a step without an approver to an invitation with the step's role", async () => {
+  await updateMemberAsAdmin(company, company.approver, { active: false });
+  await createAuthorization(company, { title: "New compressor" });
+  await openAppAs(company, company.admin);
+  await openDrawerEntry("Processes");
+  await pressControl("New compressor");
+
+  await pressControl("Invite a person");
+
+  expect(await screen.findByLabelText("Role")).toHaveTextContent(/Approver/);
 });

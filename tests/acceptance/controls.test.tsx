@@ -1,8 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { enterText, openAppAs, openDrawerEntry, pressControl, selectDate } from "../support/app";
+import { enterText, openAppAs, openDrawerEntry, pressControl, selectDate, selectOption } from "../support/app";
 import { createCompany } from "../support/company";
 import { createModelVersion, createNonConformity } from "../support/controls";
+import { createProcess } from "../support/records";
 
 let company;
 
@@ -25,11 +26,33 @@ it("excludes an offence family from its gap", async () => {
 
   await pressControl("27 offence families not assessed");
   await pressControl("Organised crime");
-  await pressControl("Exclude with a reason");
+  await pressControl("Exclude");
   await enterText("Reason for exclusion", "No exposure");
   await pressControl("Exclude");
 
   await waitForServerRecords({ offenseExclusions: [{ offenseKey: "organized_crime", reason: "No exposure" }] });
+});
+
+it("returns an administrative process to draft when it is linked from the risk map", async () => {
+  await createProcess(company, { title: "Expense claims", type: "administrative" });
+  await openControlsAs(company.officer);
+  await selectOption("Risk map", "Organised crime");
+
+  await selectOption("Link a process", "Expense claims");
+  await pressControl("Save as draft");
+
+  await waitForServerRecords({ processes: [{ offenseKeys: ["organized_crime"], status: "draft" }] });
+});
+
+it("presets the offence family of a process created from the risk map", async () => {
+  await openControlsAs(company.officer);
+  await selectOption("Risk map", "Organised crime");
+
+  await selectOption("Link a process", "New process");
+  await enterText("Title", "Supplier selection");
+  await pressControl("Save");
+
+  await waitForServerRecords({ processes: [{ title: "Supplier selection", offenseKeys: ["organized_crime"] }] });
 });
 
 it("records a model version with its PDF", async () => {

@@ -106,11 +106,34 @@ it("leads an officer from the Dashboard to the reassignment", async () => {
 it("sets an approver's limit", async () => {
   await openOrganization();
 
-  await selectOption("More actions", "Approval limits");
+  await pressControl("Approval limits");
   await pressControl("Test approver");
   await enterText("Limit in euros", "2500.50");
   await pressControl("Save");
 
   expect(await screen.findByRole("button", { name: /€2,500\.50/ })).toBeOnTheScreen();
   await waitForLatestEvent({ entityId: company.approver.id, diff: { approvalLimitCents: { from: 0, to: 250_050 } } });
+});
+
+it("lists only a unit's own sites from its sheet", async () => {
+  const { id: unitId } = await createUnit(company, { name: "Production" });
+  await createSite(company, { name: "North plant", unitId });
+  await createSite(company, { name: "Head office" });
+  await openOrganization();
+
+  await selectOption("Production", "See its sites");
+
+  expect(await screen.findByText("North plant")).toBeOnTheScreen();
+  expect(screen.queryByText("Head office")).toBeNull();
+});
+
+it("warns that an operator whose unit has no site sees none", async () => {
+  const { id: unitId } = await createUnit(company);
+  await company.admin.patch(`/members/${company.operator.id}`, { version: 1, unitId });
+  await createSite(company);
+  await openOrganization();
+
+  await selectOption("People", "Test operator");
+
+  expect(await screen.findByText(/^None: an operator sees only/)).toBeOnTheScreen();
 });

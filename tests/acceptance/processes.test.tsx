@@ -35,7 +35,7 @@ it("schedules 30 April after an officer creates and completes a quarterly obliga
   await pressControl("Save");
 
   await pressControl("Quarterly check");
-  await pressControl("Complete");
+  await selectOption("Complete", "Complete");
 
   expect(await screen.findByText("30 Apr 2027")).toBeVisible();
   await waitFor(async () =>

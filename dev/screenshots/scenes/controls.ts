@@ -77,9 +77,7 @@ export const controlScenes: Record<string, Scene> = {
     await openDrawerEntry(t("navigation.controls"));
     await saveScreenshot("hub");
     await pressControl(t("controls.gaps.noChannel"));
-    await pressControl(t("controls.whistleblowing.setAddress"));
     await saveScreenshot("channel-form");
-    await pressControl(t("common.back"));
     await pressControl(t("common.back"));
     await pressControl(t("controls.gaps.noModel"));
     await saveScreenshot("no-model");

@@ -19,7 +19,6 @@ export const organizationScenes: Record<string, Scene> = {
     await saveScreenshot("time-zones");
     await pressControl(t("common.close"));
     await pressControl(t("common.back"));
-    await pressControl(t("common.moreActions"));
     await pressControl(t("organization.limits.title"));
     await saveScreenshot("limits");
     await pressControl("Paolo Ferri");

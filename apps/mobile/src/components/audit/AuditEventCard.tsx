@@ -6,6 +6,7 @@ import {
   listFieldChanges,
   type AuditAction,
   type AuditEvent,
+  type FieldChange,
 } from "@ottempera/domain";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -32,7 +33,7 @@ const TONE_BY_ACTION: Partial<Record<AuditAction, Tone>> = {
   refuse_over_limit_approval: "danger",
 };
 
-function useEventText(event: AuditEvent): { sentence: string; changes: string[] } {
+function useEventText(event: AuditEvent): { sentence: string; changes: FieldChange[] } {
   const changedValues = Object.entries(event.diff).flatMap(([fieldName, { from, to }]) => [
     { [fieldName]: from },
     { [fieldName]: to },
@@ -41,7 +42,7 @@ function useEventText(event: AuditEvent): { sentence: string; changes: string[] 
   const impliedYear = getCalendarDate(event.at, formatContext.timeZone).slice(0, 4);
   return {
     sentence: formatAuditSentence(formatContext, event),
-    changes: listFieldChanges({ ...formatContext, impliedYear }, event).map(formatFieldChange),
+    changes: listFieldChanges({ ...formatContext, impliedYear }, event),
   };
 }
 
@@ -63,7 +64,11 @@ export function AuditEventCard({ event, badges }: AuditEventCardProps): ReactEle
   // An import or export of a whole collection has the organization's id in place of a record's.
   const canOpenRecord = event.entityId !== event.orgId;
   const actionName = formatAuditAction(event.action, { language });
-  const remainingChangeCount = changes.length - MAX_PREVIEWED_CHANGES;
+  // The sentence already quotes the name of a new record.
+  const previewedChanges = changes
+    .filter(({ from, to }) => from !== null || !sentence.includes(`“${to}”`))
+    .slice(0, MAX_PREVIEWED_CHANGES);
+  const remainingChangeCount = changes.length - previewedChanges.length;
 
   function showRecord(): void {
     setOpenEventId(null);
@@ -74,17 +79,19 @@ export function AuditEventCard({ event, badges }: AuditEventCardProps): ReactEle
     <>
       <Card gap="sm" onPress={() => setOpenEventId(event.id)}>
         <Row justify="space-between" isWrapping>
-          {badges ?? <Badge label={actionName} tone={TONE_BY_ACTION[event.action] ?? "neutral"} />}
-          <Text variant="caption" color="textSecondary">
+          <Text variant="label" color="primary">
             {formatDateTime(event.at)}
           </Text>
+          <Row gap="xs" isWrapping style={{ flexShrink: 1 }}>
+            {badges ?? <Badge label={actionName} tone={TONE_BY_ACTION[event.action] ?? "neutral"} />}
+          </Row>
         </Row>
         <Text>{sentence}</Text>
         {changes.length > 0 && (
           <Column>
-            {changes.slice(0, MAX_PREVIEWED_CHANGES).map((change, index) => (
+            {previewedChanges.map((change, index) => (
               <Text key={index} variant="small" color="textSecondary" numberOfLines={2}>
-                {change}
+                {formatFieldChange(change)}
               </Text>
             ))}
             {remainingChangeCount > 0 && (
@@ -108,7 +115,7 @@ export function AuditEventCard({ event, badges }: AuditEventCardProps): ReactEle
             </Text>
             {changes.map((change, index) => (
               <Text key={index} variant="small" selectable>
-                {change}
+                {formatFieldChange(change)}
               </Text>
             ))}
           </Column>

@@ -24,7 +24,6 @@ function describeRouting(t: TFunction, { approverId, approverRole }: ProcessStep
 }
 
 interface StepListProps {
-  title: string;
   steps: ProcessStep[];
   /** The requests of one submission. A step that has one shows its approver and outcome. */
   requests?: ApprovalRequest[];
@@ -32,19 +31,13 @@ interface StepListProps {
   onPressRequest?: (request: ApprovalRequest) => void;
 }
 
-export function StepList({
-  title,
-  steps,
-  requests = [],
-  nameById,
-  onPressRequest,
-}: StepListProps): ReactElement | null {
+export function StepList({ steps, requests = [], nameById, onPressRequest }: StepListProps): ReactElement | null {
   const { t } = useTranslation();
   if (steps.length === 0) {
     return null;
   }
   return (
-    <Section title={title}>
+    <Section title={t("processes.steps.title")}>
       {steps.map((step) => {
         const request = requests.find(({ stepId }) => stepId === step.id);
         const stepTitle = `${step.order}. ${step.title}`;

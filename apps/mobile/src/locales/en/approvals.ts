@@ -27,9 +27,8 @@ export const approvals = {
   needsNewApprover:
     "This step has no eligible approver. An administrator or a compliance officer must reassign it. Earlier approvals stand.",
   nobodyEligible:
-    "Nobody else is eligible. Ask an administrator to add or reactivate a person with the role of this step, or have the request withdrawn.",
+    "Nobody else is eligible. An administrator can invite or reactivate a person with the role of this step.",
   approvalLimit: "Approval limit: {{amount}}",
-  openApprovalLimits: "Open the approval limits",
   event: {
     submitted: "Submitted for approval",
     pending: "Waiting: {{step}}",
@@ -71,15 +70,15 @@ export const approvals = {
       revoked: "Revoked",
     },
     delegate: "Substitute",
-    startDate: "First day",
-    endDate: "Last day",
     rules:
-      "Your substitute can decide your requests on these days, and cannot pass them on. Each decision records both names, and the lower of your two approval limits applies.",
+      "Each decision records both names, and the lower approval limit applies. A substitute cannot delegate further.",
     saved: "Delegation saved",
     revoke: "Revoke",
     revokeTitle: "Revoke this delegation?",
     revokeMessage: "Decisions that {{name}} has already made stand.",
     revoked: "Delegation revoked",
+    noCandidates: "Nobody can be your substitute yet",
+    noCandidatesHint: "A substitute is another administrator, compliance officer or approver.",
   },
   errors: {
     self_approval_forbidden:
@@ -100,5 +99,9 @@ export const approvals = {
     delegation_overlap:
       "You already have a substitute on some of these days. Revoke that delegation or change the dates.",
     delegation_ended: "This delegation has already ended.",
+    own_request_reassignment_forbidden:
+      "You submitted or own “{{title}}”, so another compliance officer or administrator must reassign it.",
   },
+  new: "Request an authorisation",
+  changeLimit: "Change the limit",
 };

@@ -23,6 +23,6 @@ export const audit = {
     invalid: "The chain is broken at event no. {{sequence}}, which was changed or removed. Tell the supervisory body.",
     headHash: "Hash of the last verified event",
     headHashHint:
-      "Keep this hash outside the server: only an earlier hash can show that the log was later shortened or rewritten.",
+      "Keep it outside the server: only an earlier hash can show that the log was later shortened or rewritten.",
   },
 };

@@ -4,7 +4,6 @@ export const controls = {
     "These are recorded facts and gaps. Whether the model is suitable and effectively applied under Legislative Decree 231/2001 is for a court to judge.",
   prevention: "Prevention",
   supervision: "Supervision",
-  limits: "Approval limits",
   limitsSummary: "People with spending power: {{memberCount}}",
   approvals: "Approvals and delegations",
   approvalsSummary: "Nobody approves their own request",
@@ -36,14 +35,12 @@ export const controls = {
     introduction: "The processes in which each family of offences could be committed (art. 6(2)(a)).",
     catalogNotice:
       "An AI model compiled this list of offences from unofficial sources, and no lawyer has reviewed it. Processes of modules that are turned off are not counted.",
-    empty: "No offence family has this status",
     status: {
       mapped: "Mapped",
       not_assessed: "Not assessed",
       excluded: "Excluded",
     },
     filter: {
-      all: "All",
       mapped: "Mapped",
       not_assessed: "Not assessed",
       excluded: "Excluded",
@@ -52,10 +49,7 @@ export const controls = {
     processCount_other: "{{level}}: {{count}} processes",
     linkedProcesses: "Processes, highest risk first",
     notAssessed: "No process is linked to this family, and it has not been excluded.",
-    notAssessedHint:
-      "If these offences could be committed in a process, edit that process and select the family. Otherwise, exclude it and say why.",
-    openProcesses: "Go to processes",
-    excludeWithReason: "Exclude with a reason",
+    notAssessedHint: "Link each process in which these offences could be committed, or exclude the family and say why.",
     exclude: "Exclude",
     exclusionReason: "Reason for exclusion",
     exclusionHint:
@@ -63,19 +57,21 @@ export const controls = {
     contradictedExclusion: "This exclusion has no effect while processes are linked to the family.",
     revoke: "Revoke exclusion",
     revokeTitle: "Revoke this exclusion?",
+    linkProcess: "Link a process",
+    processLinked: "Process linked",
   },
   protocols: {
     title: "Decision protocols",
     summary: "Processes approved: {{approvedCount}} of {{totalCount}}",
-    introduction:
-      "An administrative or authorisation process linked to an offence family becomes active only with a written protocol and an approval (art. 6(2)(b)).",
+    introduction: "These processes become active only with a written protocol and an approval (art. 6(2)(b)).",
     hasProtocol: "Written protocol",
     noProtocol: "No written protocol",
     approved: "Approved",
     notApproved: "Not yet approved",
     noApprovalStep: "No approval step",
-    empty: "No such process yet",
-    emptyHint: "Select the offence families in a process's form, and it appears here.",
+    empty: "No process needs a protocol yet",
+    emptyHint: "Administrative and authorisation processes appear here once they are linked to an offence family.",
+    openRiskMap: "Open the risk map",
   },
   model: {
     title: "231 model",
@@ -99,7 +95,6 @@ export const controls = {
     future: "Not yet in force",
     lookup: "Version in force on a date",
     lookupDate: "Date",
-    archiveTitle: "Archive this version?",
     archiveMessage: "Do this only for a version entered by mistake. It will count as never having been in force.",
     acknowledgementDue: "You have not yet acknowledged the model in force.",
     read: "Read the model",
@@ -145,16 +140,13 @@ export const controls = {
   export: {
     title: "Evidence export",
     summary: "A verifiable archive for a period",
-    from: "From",
-    to: "To",
-    invalidPeriod: "The last day cannot be before the first.",
     contents: "In the ZIP archive",
     report: "A summary report in PDF",
     lists: "Activities, approvals and non-conformities",
     files: "Photos and documents",
     events: "Audit events, with the hashes to verify them",
-    notice: "The archive holds personal and disciplinary data. The export is recorded in the audit log.",
-    sizeNotice: "It needs a connection, and a long period can make a large file.",
+    notice:
+      "The archive holds personal and disciplinary data, and can be large. The export is recorded in the audit log.",
     share: "Export and share",
   },
   errors: {

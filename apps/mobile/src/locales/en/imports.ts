@@ -125,6 +125,7 @@ export const imports = {
     invalid: "Skipped",
     finished: "The import is complete.",
     notApplied: "Nothing was saved: the records changed after the preview, and some rows now have errors.",
+    openList: "Open the list",
   },
   failure: {
     read: "The file was not read",
@@ -144,9 +145,6 @@ export const imports = {
     register: "Inspection register",
     registerHint:
       "Every survey and completed activity in the period, with its result, who did it and its non-conformities.",
-    from: "From",
-    to: "To",
-    periodReversed: "Choose a date on or after the first day.",
     shareRegister: "Share register (PDF)",
   },
   errors: {

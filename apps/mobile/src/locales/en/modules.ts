@@ -26,7 +26,6 @@ export const modules = {
   disabled: "This module is turned off",
   disabledHint: "An administrator can turn it on under Modules.",
   nextDeadlines: "Next deadlines",
-  allDeadlines: "All deadlines",
   filingDeadline: "File the renewal by",
   tools: "Tools",
   tool: {
@@ -86,15 +85,12 @@ export const modules = {
     openProcess: "Open the process",
     note: "Good to know",
     requirement: "Requirement",
-    legalReference: "Legal reference",
     basis: "Basis of the interval",
     monthsBeforeExpiry_one: "{{count}} month before the expiry",
     monthsBeforeExpiry_other: "{{count}} months before the expiry",
     statutoryDueDate: "Statutory deadline",
     appliesTo: "Applies to",
     assetCategory: "Asset category",
-    links: "231 offences and ISO clauses",
-    offenseArticle: "Art. {{article}}",
   },
   exclusion: {
     reason: "Why it does not apply",
@@ -149,7 +145,7 @@ export const modules = {
     fullyCovered: "Everything is already covered",
     noSites: "Add a site first",
     noSitesHint: "This obligation has one deadline for each site.",
-    openSites: "Go to Sites",
+    noAssetsHint: "No site has assets in the category “{{category}}” yet. Those that you add later join the round.",
   },
   certificates: {
     status: {
@@ -178,7 +174,7 @@ export const modules = {
   },
   standards: {
     clause: "Clause {{clause}}",
-    covered: "Clauses with a process: {{coveredCount}} of {{clauseCount}}",
+    covered: "Listed clauses with a process: {{coveredCount}} of {{clauseCount}}",
     scope:
       "The list has the clauses that your modules and processes name, not the whole standard. Rates cover the last 6 months.",
     unverified: "The ISO clause numbers are unverified.",

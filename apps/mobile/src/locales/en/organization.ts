@@ -31,6 +31,9 @@ export const organization = {
     deleteTitle: "Delete {{name}}?",
     deleteMessage: "Any processes in it move to the parent unit. Its history stays in the audit log.",
     deletionRefused: "This unit cannot be deleted yet",
+    unitCount_one: "{{count}} unit",
+    unitCount_other: "{{count}} units",
+    showSites: "See its sites",
   },
   members: {
     invite: "Invite a person",
@@ -55,6 +58,8 @@ export const organization = {
       "They lose access to this organisation, and work not yet synced from their phone cannot be sent. Their history stays.",
     deactivateOwnMessage: "You will lose access to this organisation. Only another administrator can reactivate you.",
     reactivate: "Reactivate",
+    visibleSites: "Visible sites",
+    noVisibleSites: "None: an operator sees only the sites of their unit and of those below it.",
   },
   roleDescriptions: {
     admin: "Manages units, people, modules and templates.",
@@ -70,7 +75,7 @@ export const organization = {
     amountHint: "Leave it empty for no spending power. The supervisory body is told of every change.",
     none: "No spending power",
     explanation:
-      "The final approver's limit must cover the amount. Nobody sets their own: administrators set the limits, and a compliance officer can set an administrator's.",
+      "Nobody sets their own limit. Administrators set them, and a compliance officer can set an administrator's.",
   },
   work: {
     activityCount_one: "{{count}} unfinished activity",
@@ -87,8 +92,7 @@ export const organization = {
     currentWork: "Current work",
     deactivatedHolder: "Deactivated, but still holds work",
     readOnlyHolder: "Read-only, but still holds work",
-    explanation:
-      "Choose who takes over; work with no successor stays as it is. If one item cannot be reassigned, nothing changes. This needs a connection.",
+    explanation: "Choose who takes over. Work with no successor stays as it is.",
     assigneeId: "New assignee",
     ownerId: "New process owner",
     approverId: "New approver",
@@ -120,5 +124,14 @@ export const organization = {
     successor_cannot_decide: "Neither {{name}} nor anyone else is eligible to decide the request for “{{title}}”.",
     owner_change_while_pending: "“{{title}}” is awaiting approval, so its owner cannot change yet.",
     successor_approved_process: "{{name}} approved “{{title}}”, so cannot become its owner. Choose someone else.",
+  },
+  setup: {
+    title: "Set up your organisation",
+    units: "Add units",
+    people: "Invite people",
+    modules: "Turn on modules",
+    import: "Import spreadsheets",
+    moduleCount_one: "{{count}} module turned on",
+    moduleCount_other: "{{count}} modules turned on",
   },
 };

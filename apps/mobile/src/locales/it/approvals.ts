@@ -22,16 +22,15 @@ export const approvals: typeof english = {
   requestedAt: "Inviata il",
   reassignmentCount_one: "{{count}} richiesta è senza un approvatore idoneo.",
   reassignmentCount_other: "{{count}} richieste sono senza un approvatore idoneo.",
-  history: "Storico delle approvazioni",
+  history: "Cronologia delle approvazioni",
   onBehalfOf: "{{delegate}} per delega di {{delegator}}",
   decidingAsDelegate: "Decidi per delega di {{name}}. Vengono registrati entrambi i nomi.",
   noApprover: "Nessun approvatore idoneo",
   needsNewApprover:
     "Questa fase non ha un approvatore idoneo. Un amministratore o un responsabile compliance deve riassegnarla. Le approvazioni precedenti restano valide.",
   nobodyEligible:
-    "Nessun altro è idoneo. Chiedi a un amministratore di aggiungere o riattivare una persona con il ruolo di questa fase, oppure fai ritirare la richiesta.",
-  approvalLimit: "Limite di approvazione: {{amount}}",
-  openApprovalLimits: "Apri i limiti di approvazione",
+    "Nessun altro è idoneo. Un amministratore può invitare o riattivare una persona con il ruolo di questa fase.",
+  approvalLimit: "Limite di spesa: {{amount}}",
   event: {
     submitted: "Invio in approvazione",
     pending: "In attesa: {{step}}",
@@ -47,7 +46,7 @@ export const approvals: typeof english = {
     reassign: "Riassegna",
   },
   actionHint: {
-    approve: "Facoltativo. Resta nello storico delle approvazioni.",
+    approve: "Facoltativo. Resta nella cronologia delle approvazioni.",
     reject: "Indica che cosa va corretto. Il processo torna in bozza.",
     withdraw: "Facoltativo. Il processo torna in bozza.",
   },
@@ -73,15 +72,14 @@ export const approvals: typeof english = {
       revoked: "Revocata",
     },
     delegate: "Sostituto",
-    startDate: "Primo giorno",
-    endDate: "Ultimo giorno",
-    rules:
-      "In questi giorni il sostituto può decidere le tue richieste, senza poterle delegare ad altri. Ogni decisione registra entrambi i nomi e vale il più basso dei due limiti di approvazione.",
+    rules: "Ogni decisione registra entrambi i nomi e vale il limite di spesa più basso. Non è ammessa la subdelega.",
     saved: "Delega salvata",
     revoke: "Revoca",
     revokeTitle: "Revocare questa delega?",
     revokeMessage: "Le decisioni già prese da {{name}} restano valide.",
     revoked: "Delega revocata",
+    noCandidates: "Nessuno può ancora sostituirti",
+    noCandidatesHint: "Il sostituto è un altro amministratore, responsabile compliance o approvatore.",
   },
   errors: {
     self_approval_forbidden:
@@ -89,7 +87,7 @@ export const approvals: typeof english = {
     repeated_approval_forbidden:
       "Separazione dei compiti: {{name}} ha approvato una fase precedente. Questa va decisa da un'altra persona.",
     approval_limit_exceeded:
-      "L'importo supera il limite di approvazione di {{name}} (art. 6, c. 2, lett. c). Occorre alzare il limite o riassegnare la richiesta.",
+      "L'importo supera il limite di spesa di {{name}} (art. 6, c. 2, lett. c). Occorre alzare il limite o riassegnare la richiesta.",
     no_eligible_approver:
       "La fase {{stepNumber}} ({{stepTitle}}) non ha un approvatore idoneo. Serve una persona attiva diversa dal richiedente, dal responsabile e da chi approva le altre fasi.",
     approver_ineligible:
@@ -101,5 +99,9 @@ export const approvals: typeof english = {
     delegation_period_invalid: "Una delega non può iniziare nel passato né finire prima del primo giorno.",
     delegation_overlap: "Hai già un sostituto in alcuni di questi giorni. Revoca quella delega o cambia le date.",
     delegation_ended: "La delega è già terminata.",
+    own_request_reassignment_forbidden:
+      "Hai inviato “{{title}}” o ne sei responsabile: la richiesta va riassegnata da un altro amministratore o responsabile compliance.",
   },
+  new: "Richiedi un'autorizzazione",
+  changeLimit: "Modifica il limite",
 };

@@ -16,7 +16,7 @@ export const audit: typeof english = {
   moreDetails_one: "{{count}} altro dettaglio",
   moreDetails_other: "Altri {{count}} dettagli",
   eventPosition: "Evento n. {{sequence}} · {{time}}",
-  openRecord: "Apri l'elemento",
+  openRecord: "Apri la scheda",
   export: "Esporta CSV",
   verify: "Verifica",
   verification: {
@@ -24,8 +24,8 @@ export const audit: typeof english = {
     valid: "La catena di {{count}} eventi è integra.",
     invalid:
       "La catena si interrompe all'evento n. {{sequence}}, che è stato alterato o rimosso. Informa l'Organismo di Vigilanza.",
-    headHash: "Hash dell'ultimo evento verificato",
+    headHash: "Impronta (hash) dell'ultimo evento verificato",
     headHashHint:
-      "Conserva questo hash fuori dal server: solo un hash precedente può mostrare che il registro è stato poi accorciato o riscritto.",
+      "Conservala fuori dal server: solo un'impronta precedente può mostrare che il registro è stato poi accorciato o riscritto.",
   },
 };

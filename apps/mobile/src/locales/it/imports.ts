@@ -15,7 +15,7 @@ export const imports: typeof english = {
     sites: "Nome, indirizzo, coordinate, unità",
     assets: "Codice, categoria, sede, condizione",
     members: "Nome, e-mail, ruolo, unità",
-    activities: "Processo, attività, scadenza, assegnatario",
+    activities: "Processo, attività, scadenza, incaricato",
   },
   exportTitle: {
     sites: "Esporta sedi",
@@ -52,10 +52,10 @@ export const imports: typeof english = {
     title: "Attività",
     dueDate: "Scadenza",
     recurrence: "Periodicità",
-    assigneeId: "Assegnatario",
+    assigneeId: "Incaricato",
     assetId: "Codice del bene",
     subjectName: "Soggetto",
-    requiresEvidence: "Evidenza richiesta",
+    requiresEvidence: "Evidenza obbligatoria",
     processType: "Tipo di processo",
     processReference: "Riferimento del processo",
   },
@@ -128,6 +128,7 @@ export const imports: typeof english = {
     finished: "Importazione completata.",
     notApplied:
       "Non è stato salvato nulla: i dati sono cambiati dopo l'anteprima e ora alcune righe contengono errori.",
+    openList: "Apri l'elenco",
   },
   failure: {
     read: "Il file non è stato letto",
@@ -147,9 +148,6 @@ export const imports: typeof english = {
     shareLabels: "Condividi le etichette (PDF)",
     register: "Registro dei controlli",
     registerHint: "Tutti i rilievi e le attività completate nel periodo, con esito, esecutore e non conformità.",
-    from: "Dal",
-    to: "Al",
-    periodReversed: "Scegli una data uguale o successiva a quella iniziale.",
     shareRegister: "Condividi il registro (PDF)",
   },
   errors: {
@@ -169,7 +167,7 @@ export const imports: typeof english = {
     import_duplicate_row: "Duplicato della riga {{firstRow}}.",
     import_value_required: "Manca il valore.",
     import_value_unknown: "Valore non riconosciuto.",
-    import_value_ambiguous: "Più elementi corrispondono a questo nome.",
+    import_value_ambiguous: "Più schede corrispondono a questo nome.",
     import_site_ambiguous: "Più sedi hanno questo nome. Aggiungi l'indirizzo.",
     import_text_unreadable: "La cella contiene caratteri illeggibili. Riscrivila.",
     import_text_length_invalid: "Usa da {{minLength}} a {{maxLength}} caratteri.",

@@ -28,7 +28,6 @@ export const modules: typeof english = {
   disabled: "Questo modulo è disattivato",
   disabledHint: "Un amministratore può attivarlo da Moduli.",
   nextDeadlines: "Prossime scadenze",
-  allDeadlines: "Tutte le scadenze",
   filingDeadline: "Termine per la domanda di rinnovo",
   tools: "Strumenti",
   tool: {
@@ -88,15 +87,12 @@ export const modules: typeof english = {
     openProcess: "Apri il processo",
     note: "Da sapere",
     requirement: "Requisito",
-    legalReference: "Riferimento normativo",
     basis: "Fonte della periodicità",
     monthsBeforeExpiry_one: "{{count}} mese prima della scadenza",
     monthsBeforeExpiry_other: "{{count}} mesi prima della scadenza",
     statutoryDueDate: "Termine di legge",
     appliesTo: "Si applica a",
     assetCategory: "Categoria di beni",
-    links: "Reati 231 e punti ISO",
-    offenseArticle: "Art. {{article}}",
   },
   exclusion: {
     reason: "Perché non si applica",
@@ -151,7 +147,8 @@ export const modules: typeof english = {
     fullyCovered: "La copertura è già completa",
     noSites: "Aggiungi prima una sede",
     noSitesHint: "Questo adempimento ha una scadenza per ogni sede.",
-    openSites: "Vai a Sedi",
+    noAssetsHint:
+      "Nessuna sede ha ancora beni della categoria «{{category}}». Quelli che aggiungerai entreranno nel giro.",
   },
   certificates: {
     status: {
@@ -161,7 +158,7 @@ export const modules: typeof english = {
       unknown: "Non caricato",
       valid: "Valido",
     },
-    inForce: "Risultano in corso di validità: {{inForceCount}} su {{certificateCount}}",
+    inForce: "Risultano validi: {{inForceCount}} su {{certificateCount}}",
     expiryOnDate: "Scadenza {{date}}",
     add: "Aggiungi attestato o autorizzazione",
     empty: "Ancora nessun attestato o autorizzazione",
@@ -180,7 +177,7 @@ export const modules: typeof english = {
   },
   standards: {
     clause: "Punto {{clause}}",
-    covered: "Punti con un processo: {{coveredCount}} su {{clauseCount}}",
+    covered: "Punti in elenco con un processo: {{coveredCount}} su {{clauseCount}}",
     scope:
       "L'elenco riporta i punti richiamati da moduli e processi, non l'intera norma. Le percentuali coprono gli ultimi 6 mesi.",
     unverified: "I numeri dei punti ISO non sono verificati.",

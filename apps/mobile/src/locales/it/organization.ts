@@ -33,6 +33,9 @@ export const organization: typeof english = {
     deleteTitle: "Eliminare {{name}}?",
     deleteMessage: "Gli eventuali processi passano all'unità superiore. La cronologia resta nel registro di audit.",
     deletionRefused: "Questa unità non si può ancora eliminare",
+    unitCount_one: "{{count}} unità",
+    unitCount_other: "{{count}} unità",
+    showSites: "Vedi le sedi",
   },
   members: {
     invite: "Invita una persona",
@@ -49,7 +52,7 @@ export const organization: typeof english = {
       deactivated: "Accesso disattivato",
     },
     sendInvitation: "Invia l'invito",
-    resendInvitation: "Invia di nuovo l'invito",
+    resendInvitation: "Reinvia l'invito",
     invitationQueued: "L'invito sarà inviato a {{email}}",
     deactivate: "Disattiva",
     deactivateTitle: "Disattivare {{name}}?",
@@ -57,6 +60,8 @@ export const organization: typeof english = {
       "Perderà l'accesso a questa organizzazione e il lavoro non ancora sincronizzato dal suo telefono non potrà essere inviato. La cronologia resta.",
     deactivateOwnMessage: "Perderai l'accesso a questa organizzazione. Solo un altro amministratore potrà riattivarlo.",
     reactivate: "Riattiva",
+    visibleSites: "Sedi visibili",
+    noVisibleSites: "Nessuna: un operatore vede solo le sedi della sua unità e di quelle sottostanti.",
   },
   roleDescriptions: {
     admin: "Gestisce unità, persone, moduli e schemi.",
@@ -72,7 +77,7 @@ export const organization: typeof english = {
     amountHint: "Lascia vuoto per nessun potere di spesa. Ogni modifica è segnalata all'Organismo di Vigilanza.",
     none: "Nessun potere di spesa",
     explanation:
-      "Il limite dell'ultimo approvatore deve coprire l'importo. Nessuno imposta il proprio: li impostano gli amministratori, e un responsabile compliance può impostare quello di un amministratore.",
+      "Nessuno imposta il proprio limite. Li imposta un amministratore; il suo, anche un responsabile compliance.",
   },
   work: {
     activityCount_one: "{{count}} attività da svolgere",
@@ -89,8 +94,7 @@ export const organization: typeof english = {
     currentWork: "Incarichi in corso",
     deactivatedHolder: "Accesso disattivato, ma ha ancora incarichi",
     readOnlyHolder: "In sola lettura, ma ha ancora incarichi",
-    explanation:
-      "Scegli chi subentra: gli incarichi senza un sostituto restano invariati. Se un incarico non si può riassegnare, non cambia nulla. Serve la connessione.",
+    explanation: "Scegli chi subentra. Gli altri incarichi restano invariati.",
     assigneeId: "Nuovo incaricato",
     ownerId: "Nuovo responsabile dei processi",
     approverId: "Nuovo approvatore",
@@ -125,5 +129,14 @@ export const organization: typeof english = {
     owner_change_while_pending: "“{{title}}” è in approvazione: il responsabile non si può ancora cambiare.",
     successor_approved_process:
       "{{name}} ha approvato “{{title}}” e non può diventarne responsabile. Scegli un'altra persona.",
+  },
+  setup: {
+    title: "Configura l'organizzazione",
+    units: "Aggiungi le unità",
+    people: "Invita le persone",
+    modules: "Attiva i moduli",
+    import: "Importa i fogli di calcolo",
+    moduleCount_one: "{{count}} modulo attivato",
+    moduleCount_other: "{{count}} moduli attivati",
   },
 };

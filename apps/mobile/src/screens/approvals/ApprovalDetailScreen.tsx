@@ -26,21 +26,22 @@ function ApprovalDetailView({ detail }: { detail: ApprovalDetail }): ReactElemen
   const isPending = request.status === "pending";
   const canWithdraw = usePermission("processes.writeOwn") && isPending && request.requesterId === member.id;
   const canReassign = usePermission("work.reassign") && isPending;
-  const mustReassign = canReassign && detail.needsReassignment;
+  const isBlocked = detail.needsReassignment || detail.limitError !== null;
+  const showsReassignButton = canReassign && isBlocked;
   const reassignAction = {
     label: t("approvals.action.reassign"),
     icon: "swap-horiz",
     onPress: () => setIsReassigning(true),
   } as const;
 
-  const footer = (canDecide || canWithdraw || mustReassign) && (
+  const footer = (canDecide || canWithdraw || showsReassignButton) && (
     <>
       <OfflineNotice />
       <Row isWrapping>
         {canDecide && <RequestActionButton detail={detail} action="reject" />}
         {canDecide && <RequestActionButton detail={detail} action="approve" />}
         {canWithdraw && <RequestActionButton detail={detail} action="withdraw" />}
-        {mustReassign && <Button {...reassignAction} isFlexible />}
+        {showsReassignButton && <Button {...reassignAction} isFlexible />}
       </Row>
     </>
   );
@@ -59,12 +60,7 @@ function ApprovalDetailView({ detail }: { detail: ApprovalDetail }): ReactElemen
       {isCurrentSubmission && (
         <>
           <ProtocolSection process={process} />
-          <StepList
-            title={t("processes.steps.title")}
-            steps={process.steps}
-            requests={detail.submissionRequests}
-            nameById={nameById}
-          />
+          <StepList steps={process.steps} requests={detail.submissionRequests} nameById={nameById} />
         </>
       )}
       <ApprovalHistory requests={detail.processRequests} nameById={nameById} />

@@ -20,7 +20,7 @@ const VIEWS: { name: ApprovalView; permission: Permission }[] = [
 ];
 
 /** A request without an approver is in nobody's inbox, so the inbox of those who can reassign it points to it. */
-function ReassignmentNotice({ onPress }: { onPress: () => void }): ReactElement {
+function UnassignedRequestNotice({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const { data: count } = useCacheQuery(["countRequestsToReassign"], countRequestsToReassign);
   return (
@@ -37,6 +37,7 @@ export function ApprovalListScreen({ navigation }: ScreenProps<"ApprovalList">):
   const { member } = useProfile();
   const defaultView = usePermission("approvals.decide") ? "inbox" : "all";
   const canReassign = usePermission("work.reassign");
+  const canRequest = usePermission("processes.writeOwn");
   const [view, setView] = useState<ApprovalView>(defaultView);
   const { filter, listProps } = useFilter<{ search?: string }>(undefined);
   const query = usePagedCacheQuery(["listApprovals", view, filter], (context, range) =>
@@ -80,10 +81,16 @@ export function ApprovalListScreen({ navigation }: ScreenProps<"ApprovalList">):
         getKey={({ request }) => request.id}
         renderItem={(summary) => <ApprovalCard summary={summary} />}
         filters={filters}
+        addAction={
+          canRequest && {
+            label: t("approvals.new"),
+            onPress: () => navigation.navigate("ProcessForm", { type: "authorization" }),
+          }
+        }
         emptyState={{ title: t(`approvals.empty.${view}`), message: t("approvals.emptyHint") }}
         header={
           view === "inbox" && canReassign ? (
-            <ReassignmentNotice onPress={() => setView("reassign_needed")} />
+            <UnassignedRequestNotice onPress={() => setView("reassign_needed")} />
           ) : undefined
         }
         footer={view === "inbox" ? delegationLink : undefined}

@@ -4,17 +4,21 @@ import { useTranslation } from "react-i18next";
 
 import { OfflineNotice } from "../../components/approvals/OfflineNotice";
 import { DateField, SelectField } from "../../components/fields";
-import { Page } from "../../components/layout";
+import { EmptyState, Page, QueryView } from "../../components/layout";
 import { Button, Notice } from "../../components/ui";
 import { useProfile } from "../../hooks/useAccount";
+import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useApprovalCommand } from "../../hooks/useApprovalCommand";
+import { useInviteAction } from "../../hooks/useInviteAction";
+import { useCacheQuery } from "../../hooks/useQueries";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { withMessage } from "../../locales/validation";
 import { createDelegation } from "../../services/approvals/delegations";
-import type { ScreenProps } from "../routeTypes";
+import { listMembers } from "../../services/members/list";
 
-export function DelegationFormScreen({ navigation }: ScreenProps<"DelegationForm">): ReactElement {
+function DelegationForm(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { member, today } = useProfile();
   const createCommand = useApprovalCommand(createDelegation, t("approvals.delegations.saved"));
   const schema = createDelegationSchema
@@ -46,9 +50,33 @@ export function DelegationFormScreen({ navigation }: ScreenProps<"DelegationForm
         source={{ collection: "members", permission: "approvals.decide", excludedIds: [member.id] }}
         isRequired
       />
-      <DateField control={control} name="startDate" label={t("approvals.delegations.startDate")} isRequired />
-      <DateField control={control} name="endDate" label={t("approvals.delegations.endDate")} isRequired />
+      <DateField control={control} name="startDate" label={t("audit.from")} isRequired />
+      <DateField control={control} name="endDate" label={t("audit.to")} isRequired />
       <Notice tone="info" messages={[t("approvals.delegations.rules")]} />
     </Page>
+  );
+}
+
+export function DelegationFormScreen(): ReactElement {
+  const { t } = useTranslation();
+  const inviteAction = useInviteAction("approver");
+  const query = useCacheQuery(["hasDelegateCandidates"], async (context) => {
+    const summaries = await listMembers(context, { permission: "approvals.decide" });
+    return summaries.some(({ member }) => member.active && member.id !== context.member.id);
+  });
+  return (
+    <QueryView query={query}>
+      {(hasCandidates) =>
+        hasCandidates ? (
+          <DelegationForm />
+        ) : (
+          <EmptyState
+            title={t("approvals.delegations.noCandidates")}
+            message={t("approvals.delegations.noCandidatesHint")}
+            action={inviteAction}
+          />
+        )
+      }
+    </QueryView>
   );
 }

@@ -6,6 +6,7 @@ import { OptionSheet, ReasonSheet } from "../../components/fields";
 import { Button, Notice, Sheet } from "../../components/ui";
 import { useApprovalCommand } from "../../hooks/useApprovalCommand";
 import { useFormatter } from "../../hooks/useFormatter";
+import { useInviteAction } from "../../hooks/useInviteAction";
 import { reassignRequest, sendRequestAction, type RequestAction } from "../../services/approvals/commands";
 import type { ApprovalDetail } from "../../services/approvals/detail";
 
@@ -53,7 +54,7 @@ export function RequestActionButton({
 }
 
 export function ReassignSheet({
-  detail: { request, replacementApprovers },
+  detail: { request, process, replacementApprovers },
   onClose,
 }: {
   detail: ApprovalDetail;
@@ -62,6 +63,7 @@ export function ReassignSheet({
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const command = useApprovalCommand(reassignRequest, t("approvals.actionDone.reassign"));
+  const inviteAction = useInviteAction(process.steps.find(({ id }) => id === request.stepId)?.approverRole);
   const title = t("approvals.action.reassign");
   const options = replacementApprovers.map(({ id, displayName, role, approvalLimitCents }) => ({
     value: id,
@@ -70,8 +72,18 @@ export function ReassignSheet({
       ? t("approvals.approvalLimit", { amount: formatMoney(approvalLimitCents) })
       : t(`values.role.${role}`),
   }));
+
+  function openInvitation(): void {
+    onClose();
+    inviteAction?.onPress();
+  }
+
   return options.length === 0 ? (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={inviteAction && <Button label={inviteAction.label} onPress={openInvitation} />}
+    >
       <Notice tone="warning" messages={[t("approvals.nobodyEligible")]} />
     </Sheet>
   ) : (

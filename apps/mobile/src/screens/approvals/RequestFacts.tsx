@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { RequestBlockerNotice } from "../../components/approvals/RequestBlockerNotice";
 import { DetailRow, Notice, Section, Text } from "../../components/ui";
-import { usePermission, useProfile } from "../../hooks/useAccount";
+import { useProfile } from "../../hooks/useAccount";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useFormatter } from "../../hooks/useFormatter";
@@ -12,29 +13,14 @@ import type { ApprovalDetail } from "../../services/approvals/detail";
 export function RequestNotices({ detail }: { detail: ApprovalDetail }): ReactElement {
   const { t } = useTranslation();
   const { member } = useProfile();
-  const navigation = useAppNavigation();
   const getErrorMessage = useErrorMessage();
-  const canSetLimits = usePermission("approvalLimits.write");
-  const { request, nameById, canDecide, needsReassignment, segregationError, limitError } = detail;
-  const limitsAction = {
-    label: t("approvals.openApprovalLimits"),
-    onPress: () => navigation.navigate("ApprovalLimits"),
-  };
-  if (needsReassignment) {
-    return <Notice tone="warning" messages={[t("approvals.needsNewApprover")]} />;
-  }
+  const { request, nameById, canDecide, segregationError } = detail;
   return (
     <>
+      <RequestBlockerNotice requestId={request.id} />
       {segregationError && <Notice tone="info" messages={[getErrorMessage(segregationError)]} />}
       {canDecide && request.approverId !== null && request.approverId !== member.id && (
         <Notice tone="info" messages={[t("approvals.decidingAsDelegate", { name: nameById[request.approverId] })]} />
-      )}
-      {limitError && (
-        <Notice
-          tone="warning"
-          messages={[getErrorMessage(limitError)]}
-          action={canSetLimits ? limitsAction : undefined}
-        />
       )}
     </>
   );

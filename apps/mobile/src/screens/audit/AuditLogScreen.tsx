@@ -29,7 +29,7 @@ export function AuditLogScreen({ route }: ScreenProps<"AuditLog">): ReactElement
   useScreenTitle(t(entityId ? "common.history" : "navigation.auditLog"));
 
   const header = (
-    <Row>
+    <Row isWrapping>
       <Button
         label={t("audit.export")}
         icon="file-download"

@@ -31,7 +31,7 @@ export function PreventionSection({
       />
       <ListRow
         icon="euro"
-        title={t("controls.limits")}
+        title={t("organization.limits.title")}
         description={t("controls.limitsSummary", { memberCount: spendingMemberCount })}
         onPress={() => navigation.navigate("ApprovalLimits")}
       />

@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { PreventionSection, SupervisionSection } from "./ControlSections";
 import { GapSection } from "./GapSection";
+import { AcknowledgementNotice } from "../../components/controls/AcknowledgementNotice";
 import { Page, QueryView } from "../../components/layout";
-import { Card, ListRow, Notice, Text } from "../../components/ui";
+import { Card, ListRow, Notice } from "../../components/ui";
 import { usePermission } from "../../hooks/useAccount";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useCacheQuery } from "../../hooks/useQueries";
@@ -19,16 +20,7 @@ function ControlsView({ overview }: { overview: ControlsOverview }): ReactElemen
   const { model } = overview;
   return (
     <Page refresh={refresh}>
-      {model?.isAcknowledgementDue && (
-        <Notice
-          tone="info"
-          messages={[t("controls.model.acknowledgementDue")]}
-          action={{
-            label: t("controls.model.read"),
-            onPress: () => navigation.navigate("ModelVersionDetail", { modelVersionId: model.modelVersion.id }),
-          }}
-        />
-      )}
+      <AcknowledgementNotice />
       <Card>
         <ListRow
           icon="menu-book"
@@ -50,9 +42,7 @@ function ControlsView({ overview }: { overview: ControlsOverview }): ReactElemen
           <GapSection overview={overview} />
           <PreventionSection overview={overview} />
           <SupervisionSection />
-          <Text variant="small" color="textSecondary">
-            {t("controls.notice")}
-          </Text>
+          <Notice tone="neutral" messages={[t("controls.notice")]} />
         </>
       )}
     </Page>

@@ -2,7 +2,7 @@ import { findProtocolError, isApprovalStep } from "@ottempera/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListPage, RecordCard } from "../../components/layout";
+import { EmptyState, ListPage, RecordCard } from "../../components/layout";
 import { StatusBadge, Text } from "../../components/ui";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { usePagedCacheQuery } from "../../hooks/useQueries";
@@ -40,7 +40,13 @@ function ProtocolCard({ summary: { process, owner } }: { summary: ProcessSummary
 
 export function DecisionProtocolsScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const query = usePagedCacheQuery(["listProtocolProcesses"], listProtocolProcesses);
+  const emptyState = { title: t("controls.protocols.empty"), message: t("controls.protocols.emptyHint") };
+  if (query.data?.length === 0) {
+    const action = { label: t("controls.protocols.openRiskMap"), onPress: () => navigation.replace("RiskMap") };
+    return <EmptyState {...emptyState} action={action} />;
+  }
   return (
     <ListPage
       query={query}
@@ -51,7 +57,7 @@ export function DecisionProtocolsScreen(): ReactElement {
           {t("controls.protocols.introduction")}
         </Text>
       }
-      emptyState={{ title: t("controls.protocols.empty"), message: t("controls.protocols.emptyHint") }}
+      emptyState={emptyState}
     />
   );
 }

@@ -1,30 +1,24 @@
-import { addCalendarMonths, evidenceExportSchema, getStartOfMonth } from "@ottempera/domain";
+import { addCalendarMonths, getStartOfMonth } from "@ottempera/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
 
-import { DateField } from "../../components/fields";
+import { PeriodFields, periodSchema } from "../../components/audit/PeriodFields";
 import { Page } from "../../components/layout";
 import { Button, ListRow, Notice, Section } from "../../components/ui";
 import { useProfile } from "../../hooks/useAccount";
 import { useServerCommand } from "../../hooks/useCommand";
 import { useLanguage } from "../../hooks/useFormatter";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { withMessage } from "../../locales/validation";
 import { shareEvidenceExport } from "../../services/controls/supervisory";
 
 const DEFAULT_MONTH_COUNT = 3;
-
-const formSchema = z
-  .object(evidenceExportSchema.shape)
-  .refine(({ from, to }) => from <= to, withMessage("controls.export.invalidPeriod", "to"));
 
 export function EvidenceExportScreen(): ReactElement {
   const { t } = useTranslation();
   const { today } = useProfile();
   const language = useLanguage();
   const exportAction = useServerCommand(shareEvidenceExport);
-  const form = useSchemaForm(formSchema, {
+  const form = useSchemaForm(periodSchema, {
     from: addCalendarMonths(getStartOfMonth(today), -DEFAULT_MONTH_COUNT),
     to: today,
   });
@@ -40,15 +34,14 @@ export function EvidenceExportScreen(): ReactElement {
         />
       }
     >
-      <DateField control={form.control} name="from" label={t("controls.export.from")} isRequired />
-      <DateField control={form.control} name="to" label={t("controls.export.to")} isRequired />
+      <PeriodFields control={form.control} />
       <Section title={t("controls.export.contents")}>
         <ListRow icon="picture-as-pdf" title={t("controls.export.report")} />
         <ListRow icon="table-chart" title={t("controls.export.lists")} />
         <ListRow icon="attach-file" title={t("controls.export.files")} />
         <ListRow icon="fingerprint" title={t("controls.export.events")} />
       </Section>
-      <Notice tone="info" messages={[t("controls.export.notice"), t("controls.export.sizeNotice")]} />
+      <Notice tone="info" messages={[t("controls.export.notice")]} />
     </Page>
   );
 }

@@ -43,7 +43,7 @@ export function GapSection({ overview }: { overview: ControlsOverview }): ReactE
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { organization } = useProfile();
-  const canInvite = usePermission("organization.write");
+  const isAdmin = usePermission("organization.write");
   const { riskMap, protocols, openViolationCount } = overview;
   const unassessedCount = riskMap.filter(({ status }) => status === "not_assessed").length;
   const unapprovedCount = protocols.totalCount - protocols.approvedCount;
@@ -69,11 +69,11 @@ export function GapSection({ overview }: { overview: ControlsOverview }): ReactE
     },
     !overview.hasAuditor && {
       title: t("controls.gaps.noAuditor"),
-      onPress: canInvite ? () => navigation.navigate("Organization", { tab: "people" }) : undefined,
+      onPress: isAdmin ? () => navigation.navigate("Organization", { tab: "people" }) : undefined,
     },
     organization.whistleblowingUrl === null && {
       title: t("controls.gaps.noChannel"),
-      onPress: () => navigation.navigate("Whistleblowing"),
+      onPress: () => navigation.navigate(isAdmin ? "WhistleblowingForm" : "Whistleblowing"),
     },
   ].filter((gap) => gap !== false);
   return (

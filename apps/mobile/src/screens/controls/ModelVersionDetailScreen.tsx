@@ -7,10 +7,12 @@ import { HeaderMenu, Page, QueryView } from "../../components/layout";
 import { Button, ListRow, Notice, Section } from "../../components/ui";
 import { usePermission, useProfile } from "../../hooks/useAccount";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useArchiveAction } from "../../hooks/useArchiveAction";
 import { useCommand } from "../../hooks/useCommand";
 import { useConfirm } from "../../hooks/useConfirm";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useCacheQuery } from "../../hooks/useQueries";
+import { useRefresh } from "../../hooks/useRefresh";
 import {
   acknowledgeModelVersion,
   archiveModelVersion,
@@ -26,22 +28,11 @@ function ModelVersionMenu({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const requestConfirmation = useConfirm();
-  const runArchive = useCommand(archiveModelVersion);
+  const archiveAction = useArchiveAction(modelVersion.title, t("controls.model.archiveMessage"), (context) =>
+    archiveModelVersion(context, modelVersion),
+  );
   const isEditable =
     usePermission("controls.write") && acknowledgements.length === 0 && modelVersion.archivedAt === null;
-
-  async function confirmArchiving(): Promise<void> {
-    const confirmation = {
-      title: t("controls.model.archiveTitle"),
-      message: t("controls.model.archiveMessage"),
-      confirmLabel: t("common.archive"),
-      isDestructive: true,
-    };
-    if ((await requestConfirmation(confirmation)) && (await runArchive(modelVersion))) {
-      navigation.goBack();
-    }
-  }
 
   return (
     <HeaderMenu
@@ -52,7 +43,7 @@ function ModelVersionMenu({
           icon: "edit",
           onPress: () => navigation.navigate("ModelVersionForm", { modelVersionId: modelVersion.id }),
         },
-        isEditable && { label: t("common.archive"), icon: "archive", isDestructive: true, onPress: confirmArchiving },
+        isEditable && archiveAction,
       ]}
     />
   );
@@ -82,6 +73,7 @@ function ModelVersionDetailView({ detail }: { detail: ModelVersionDetail }): Rea
 
   return (
     <Page
+      refresh={useRefresh()}
       footer={
         detail.isAcknowledgementDue && (
           <Button label={t("controls.model.acknowledge")} icon="check" onPress={confirmAcknowledgement} />
@@ -101,7 +93,7 @@ function ModelVersionDetailView({ detail }: { detail: ModelVersionDetail }): Rea
         ownerType="model_version"
         owner={modelVersion}
         attachments={attachments}
-        sources={["pdf"]}
+        sources={acknowledgements.length === 0 ? ["pdf"] : []}
       />
       {seesAllRecords && (
         <Section title={t("controls.model.acknowledgements")}>

@@ -9,6 +9,7 @@ import { EmptyState, Page, QueryView } from "../../components/layout";
 import { Button, Column, Section, Text } from "../../components/ui";
 import { usePermission, useProfile } from "../../hooks/useAccount";
 import { useCacheQuery } from "../../hooks/useQueries";
+import { useRefresh } from "../../hooks/useRefresh";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { listModelVersions } from "../../services/controls/model";
 import type { ScreenProps } from "../routeTypes";
@@ -40,17 +41,19 @@ export function ModelVersionListScreen({ navigation }: ScreenProps<"ModelVersion
   const { t } = useTranslation();
   const canWrite = usePermission("controls.write");
   const query = useCacheQuery(["listModelVersions"], listModelVersions);
-  const footer = canWrite && (
-    <Button label={t("controls.model.new")} icon="add" onPress={() => navigation.navigate("ModelVersionForm")} />
-  );
+  const refresh = useRefresh();
+  const addAction = canWrite && {
+    label: t("controls.model.new"),
+    onPress: () => navigation.navigate("ModelVersionForm"),
+  };
   return (
     <QueryView query={query}>
       {(versions) => (
-        <Page footer={footer}>
+        <Page footer={versions.length > 0 && addAction && <Button {...addAction} icon="add" />} refresh={refresh}>
           {versions.length > 0 ? (
             <VersionList versions={versions} />
           ) : (
-            <EmptyState title={t("controls.model.empty")} message={t("controls.model.emptyHint")} />
+            <EmptyState title={t("controls.model.empty")} message={t("controls.model.emptyHint")} action={addAction} />
           )}
         </Page>
       )}

@@ -83,7 +83,7 @@ export function ImportScreen({ route, navigation }: ScreenProps<"Import">): Reac
     );
   }
   if (run.isSuccess) {
-    return <ResultStep result={run.data} onDone={navigation.goBack} onShowPreview={repeatPreview} />;
+    return <ResultStep entityType={fileImport.entityType} result={run.data} onShowPreview={repeatPreview} />;
   }
   if (preview.isFetching || preview.isPending) {
     return <ProgressPage step={step} progress={progress} />;

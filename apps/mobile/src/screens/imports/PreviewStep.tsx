@@ -54,9 +54,10 @@ export function PreviewStep({ fileImport, preview, onChangeSettings, onBack, onR
           onChange={setSkipInvalidRows}
         />
       )}
-      <Row>
+      <Row isWrapping>
         <Button
           label={t("imports.preview.columns")}
+          isFlexible
           icon="chevron-left"
           variant="secondary"
           onPress={returnToMapping}

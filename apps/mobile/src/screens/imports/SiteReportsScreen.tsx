@@ -1,9 +1,10 @@
-import { addCalendarMonths, getAssetCategoryName, inspectionRegisterQuerySchema, type Site } from "@ottempera/domain";
+import { addCalendarMonths, getAssetCategoryName, type Site } from "@ottempera/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { DateField, SelectField } from "../../components/fields";
+import { PeriodFields, periodSchema } from "../../components/audit/PeriodFields";
+import { SelectField } from "../../components/fields";
 import { Page, QueryView, RecordCard } from "../../components/layout";
 import { Button, Section, Text } from "../../components/ui";
 import { usePermission, useProfile } from "../../hooks/useAccount";
@@ -11,17 +12,12 @@ import { useServerCommand } from "../../hooks/useCommand";
 import { useLanguage } from "../../hooks/useFormatter";
 import { useCacheQuery } from "../../hooks/useQueries";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { withMessage } from "../../locales/validation";
 import { countAssetsByCategory, type CategoryCount } from "../../services/assets/list";
 import { shareAssetLabels, shareInspectionRegister } from "../../services/imports/exports";
 import { getRecord } from "../../services/records";
 import type { ScreenProps } from "../routeTypes";
 
 const DEFAULT_MONTH_COUNT = 12;
-
-const periodSchema = z
-  .object(inspectionRegisterQuerySchema.shape)
-  .refine(({ from, to }) => from <= to, withMessage("imports.reports.periodReversed", "to"));
 
 function LabelForm({ site, categoryCounts }: { site: Site; categoryCounts: CategoryCount[] }): ReactElement {
   const { t } = useTranslation();
@@ -61,8 +57,7 @@ function RegisterForm({ site }: { site: Site }): ReactElement {
   );
   return (
     <>
-      <DateField control={form.control} name="from" label={t("imports.reports.from")} isRequired />
-      <DateField control={form.control} name="to" label={t("imports.reports.to")} isRequired />
+      <PeriodFields control={form.control} />
       <Button
         label={t("imports.reports.shareRegister")}
         icon="picture-as-pdf"

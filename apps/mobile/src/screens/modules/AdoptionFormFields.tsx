@@ -1,5 +1,6 @@
 import {
   calculateFirstDueDate,
+  getAssetCategoryName,
   isCertificateObligation,
   listAdoptionDateTypes,
   type AdoptionDateType,
@@ -21,15 +22,20 @@ type AdoptionForm = UseFormReturn<AdoptionFormValues, unknown, AdoptionFields>;
 
 export function SubjectsField({ form, detail }: { form: AdoptionForm; detail: ObligationDetail }): ReactElement | null {
   const { t } = useTranslation();
-  const { subjectType } = detail.obligation;
+  const language = useLanguage();
+  const { subjectType, assetCategory } = detail.obligation;
   if (subjectType === "organization") {
     return null;
   }
+  const lacksAssets = detail.status !== "adopted" && detail.availableSites.every(({ assetCount }) => assetCount === 0);
   const fieldProps = {
     control: form.control,
     name: "subjects",
     label: t(`modules.adoption.subjects.${subjectType}`),
-    hint: t(`modules.adoption.subjectsHint.${subjectType}`),
+    hint:
+      assetCategory && lacksAssets
+        ? t("modules.adoption.noAssetsHint", { category: getAssetCategoryName(assetCategory, language) })
+        : t(`modules.adoption.subjectsHint.${subjectType}`),
     isRequired: true,
   } as const;
   if (subjectType === "person" || subjectType === "contractor") {

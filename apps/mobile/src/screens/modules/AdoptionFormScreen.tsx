@@ -73,7 +73,7 @@ function NoSubjectsState({ isAdopted }: { isAdopted: boolean }): ReactElement {
     <EmptyState
       title={t("modules.adoption.noSites")}
       message={t("modules.adoption.noSitesHint")}
-      action={{ label: t("modules.adoption.openSites"), onPress: () => navigation.replace("SiteList") }}
+      action={{ label: t("field.site.new"), onPress: () => navigation.replace("SiteForm", {}) }}
     />
   );
 }

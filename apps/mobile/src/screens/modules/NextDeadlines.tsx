@@ -24,11 +24,7 @@ export function NextDeadlines({ summaries, filter }: NextDeadlinesProps): ReactE
       {summaries.map((summary) => (
         <ActivityCard key={summary.activity.id} summary={summary} />
       ))}
-      <Button
-        label={t("modules.allDeadlines")}
-        variant="link"
-        onPress={() => navigation.push("ActivityList", filter)}
-      />
+      <Button label={t("common.seeAll")} variant="link" onPress={() => navigation.push("ActivityList", filter)} />
     </Column>
   );
 }

@@ -17,6 +17,7 @@ import { NextDeadlines } from "./NextDeadlines";
 import { ObligationActions } from "./ObligationActions";
 import { ObligationCard } from "./ObligationCard";
 import { ObligationFacts } from "./ObligationFacts";
+import { useRefresh } from "../../hooks/useRefresh";
 
 function CoverageGapSection({ sites }: { sites: SiteInventory[] }): ReactElement {
   const { t } = useTranslation();
@@ -45,7 +46,7 @@ function ObligationDetailView({ detail }: { detail: ObligationDetail }): ReactEl
   const { obligation, status, process, exclusion, uncoveredSites } = detail;
   const hasActions = usePermission("processes.write") && (status !== "adopted" || hasAvailableSubjects(detail));
   return (
-    <Page footer={hasActions && <ObligationActions summary={detail} />}>
+    <Page footer={hasActions && <ObligationActions summary={detail} />} refresh={useRefresh()}>
       <HeaderMenu actions={[]} historyRecordId={(exclusion ?? process)?.id} />
       <ObligationCard summary={detail} isHeader />
       {!obligation.sourceChecked && <Notice tone="warning" messages={[t("modules.obligation.dutyUnverified")]} />}

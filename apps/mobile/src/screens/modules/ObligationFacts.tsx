@@ -1,7 +1,9 @@
-import { getAssetCategoryName, OFFENSE_FAMILIES, STANDARDS, type Obligation } from "@ottempera/domain";
+import { getAssetCategoryName, type Obligation } from "@ottempera/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { OffenseSection } from "../../components/controls/OffenseSection";
+import { formatIsoClauses } from "../../components/processes/isoClauseText";
 import { DetailRow, Icon, Row, Section, Text } from "../../components/ui";
 import { useFormatter, useLanguage } from "../../hooks/useFormatter";
 import { useObligationFormatter } from "../../hooks/useObligationFormatter";
@@ -14,7 +16,7 @@ function RequirementSection({ obligation }: { obligation: Obligation }): ReactEl
   const { formatDate } = useFormatter();
   return (
     <Section title={t("modules.obligation.requirement")}>
-      <DetailRow label={t("modules.obligation.legalReference")} value={obligation.legalReference} />
+      <DetailRow label={t("processes.legalReference")} value={obligation.legalReference} />
       <DetailRow label={t("modules.obligation.basis")} value={formatBasis(obligation)} />
       <DetailRow
         label={t("activities.recurrenceAnchor")}
@@ -38,42 +40,12 @@ function RequirementSection({ obligation }: { obligation: Obligation }): ReactEl
   );
 }
 
-function LinkSection({ obligation: { offenseKeys, isoClauses } }: { obligation: Obligation }): ReactElement | null {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  if (offenseKeys.length === 0 && isoClauses.length === 0) {
-    return null;
-  }
-  return (
-    <Section title={t("modules.obligation.links")}>
-      {OFFENSE_FAMILIES.filter(({ key }) => offenseKeys.includes(key)).map(({ key, article, name }) => (
-        <DetailRow key={key} label={t("modules.obligation.offenseArticle", { article })} value={name[language]} />
-      ))}
-      {STANDARDS.map(({ key, name }) => (
-        <DetailRow
-          key={key}
-          label={name}
-          value={isoClauses
-            .filter(({ standard }) => standard === key)
-            .map(({ clause }) => clause)
-            .join(", ")}
-        />
-      ))}
-      {isoClauses.length > 0 && (
-        <Text variant="small" color="textSecondary">
-          {t("modules.standards.unverified")}
-        </Text>
-      )}
-    </Section>
-  );
-}
-
 /** What the catalog says about an obligation. */
 export function ObligationFacts({ obligation }: { obligation: Obligation }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatInterval } = useFormatter();
-  const { note, intervalVariants, checklist } = obligation;
+  const { note, intervalVariants, checklist, offenseKeys, isoClauses } = obligation;
   return (
     <>
       {note && (
@@ -97,7 +69,15 @@ export function ObligationFacts({ obligation }: { obligation: Obligation }): Rea
           </Row>
         ))}
       </Section>
-      <LinkSection obligation={obligation} />
+      <OffenseSection offenseKeys={offenseKeys} />
+      {isoClauses.length > 0 && (
+        <Section title={t("processes.isoClauses.title")} gap="xs">
+          <Text variant="small">{formatIsoClauses(isoClauses)}</Text>
+          <Text variant="small" color="textSecondary">
+            {t("modules.standards.unverified")}
+          </Text>
+        </Section>
+      )}
     </>
   );
 }

@@ -42,7 +42,6 @@ function StandardCard({ subject, clauses }: { subject: string; clauses: ClauseCo
       </Text>
       <Text variant="label">{label}</Text>
       <ProgressBar label={label} fraction={coveredCount / clauses.length} />
-      <Notice tone="neutral" messages={[t("modules.standards.scope"), t("modules.standards.unverified")]} />
     </Card>
   );
 }
@@ -72,6 +71,7 @@ export function StandardCoverageScreen(): ReactElement {
           <StandardCard subject={standard.subject[language]} clauses={clauses} />
         ) : undefined
       }
+      footer={<Notice tone="neutral" messages={[t("modules.standards.scope"), t("modules.standards.unverified")]} />}
       emptyState={{ title: t("modules.standards.empty"), message: t("modules.standards.emptyHint") }}
     />
   );

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useLimitFormatter } from "./useLimitFormatter";
 import { ListPage } from "../../components/layout";
-import { Card, Column, Icon, Notice, Row, Text } from "../../components/ui";
+import { Card, Column, Icon, Row, Text } from "../../components/ui";
 import { useProfile } from "../../hooks/useAccount";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useFilter } from "../../hooks/useFilter";
@@ -45,7 +45,11 @@ export function ApprovalLimitsScreen(): ReactElement {
     <ListPage
       {...listProps}
       query={query}
-      header={<Notice tone="info" messages={[t("organization.limits.explanation")]} />}
+      header={
+        <Text variant="small" color="textSecondary">
+          {t("organization.limits.explanation")}
+        </Text>
+      }
       getKey={(member) => member.id}
       renderItem={(member) => <LimitCard member={member} />}
       emptyState={{ title: t("common.noMatch") }}

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { HeaderMenu } from "../../components/layout";
-import { Button } from "../../components/ui";
+import { Button, Row } from "../../components/ui";
 import { showToast } from "../../hooks/toast";
 import { usePermission, useProfile } from "../../hooks/useAccount";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
@@ -60,16 +60,23 @@ export function MemberFooter({ member }: { member: Member }): ReactElement {
     }
   });
   return (
-    <>
-      {status === "invited" && <Button label={t("organization.members.resendInvitation")} onPress={resendAction.run} />}
-      {status === "deactivated" && (
-        <Button label={t("organization.members.reactivate")} onPress={() => runUpdate(member, { active: true })} />
-      )}
+    <Row isWrapping>
       <Button
         label={t("common.edit")}
         variant={status === "active" ? "primary" : "secondary"}
+        isFlexible
         onPress={() => navigation.navigate("MemberForm", { memberId: member.id })}
       />
-    </>
+      {status === "invited" && (
+        <Button label={t("organization.members.resendInvitation")} isFlexible onPress={resendAction.run} />
+      )}
+      {status === "deactivated" && (
+        <Button
+          label={t("organization.members.reactivate")}
+          isFlexible
+          onPress={() => runUpdate(member, { active: true })}
+        />
+      )}
+    </Row>
   );
 }

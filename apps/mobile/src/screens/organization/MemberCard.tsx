@@ -10,6 +10,7 @@ export function MemberCard({ member, unitName, onPress }: MemberSummary & { onPr
   const status = getMemberStatus(member);
   return (
     <RecordCard
+      reference={t(`values.role.${member.role}`)}
       title={member.displayName}
       badges={
         status !== "active" && (
@@ -19,10 +20,7 @@ export function MemberCard({ member, unitName, onPress }: MemberSummary & { onPr
           />
         )
       }
-      facts={[
-        { icon: "badge", text: t(`values.role.${member.role}`) },
-        { icon: "account-tree", text: unitName },
-      ]}
+      facts={[{ icon: "business", text: unitName }]}
       onPress={onPress}
     />
   );

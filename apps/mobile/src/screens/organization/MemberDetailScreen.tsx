@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MemberFooter, MemberMenu } from "./MemberActions";
+import { VisibleSitesRow } from "./VisibleSitesRow";
 import { Page, QueryView } from "../../components/layout";
 import { Button, ListRow, Notice, Section, Text } from "../../components/ui";
 import { usePermission, useProfile } from "../../hooks/useAccount";
@@ -15,6 +16,7 @@ import type { ScreenProps } from "../routeTypes";
 import { MemberCard } from "./MemberCard";
 import { useLimitFormatter } from "./useLimitFormatter";
 import { describeWork } from "./workText";
+import { useRefresh } from "../../hooks/useRefresh";
 
 function MemberDetailView({ member, unitName, workCounts }: MemberSummary & { workCounts: WorkCounts }): ReactElement {
   const { t } = useTranslation();
@@ -25,11 +27,12 @@ function MemberDetailView({ member, unitName, workCounts }: MemberSummary & { wo
   const canSetLimit = canSetApprovalLimit(useProfile().member, member);
   const params = { memberId: member.id };
   return (
-    <Page footer={canEdit && <MemberFooter member={member} />}>
+    <Page footer={canEdit && <MemberFooter member={member} />} refresh={useRefresh()}>
       <MemberMenu member={member} holdsWork={hasWork(workCounts)} />
       <MemberCard member={member} unitName={unitName} />
       <Section title={t("activities.details")}>
         <ListRow icon="mail-outline" title={t("auth.email")} description={member.email} />
+        {!hasPermission(member.role, "records.readAll") && <VisibleSitesRow member={member} />}
         {hasPermission(member.role, "approvals.decide") && (
           <ListRow
             icon="euro"

@@ -15,11 +15,17 @@ import { listRoleOptions } from "./roleOptions";
 
 const memberFormSchema = createMemberSchema.omit({ id: true }).required();
 
-function MemberForm({ member, presetUnitId }: { member: Member | null; presetUnitId: string }): ReactElement {
+function MemberForm({
+  member,
+  preset,
+}: {
+  member: Member | null;
+  preset: Pick<Member, "role" | "unitId">;
+}): ReactElement {
   const { t } = useTranslation();
   const { form, submitForm } = useDraftForm({
     schema: memberFormSchema,
-    defaultValues: member ?? { email: "", displayName: "", role: "operator", unitId: presetUnitId },
+    defaultValues: member ?? { email: "", displayName: "", ...preset },
     baseRecord: member,
     async saveValues(context, { email, ...fields }, baseMember) {
       await (baseMember ? updateMember(context, baseMember, fields) : inviteMember(context, { ...fields, email }));
@@ -67,10 +73,10 @@ function MemberForm({ member, presetUnitId }: { member: Member | null; presetUni
 }
 
 export function MemberFormScreen({ route }: ScreenProps<"MemberForm">): ReactElement {
-  const { memberId, unitId } = route.params;
+  const { memberId, unitId, role = "operator" } = route.params;
   const query = useSnapshotQuery(async (context) => ({
     member: memberId ? await getRecord(context, "members", memberId) : null,
-    presetUnitId: unitId ?? getRootUnit(await listRecords(context, "units")).id,
+    preset: { role, unitId: unitId ?? getRootUnit(await listRecords(context, "units")).id },
   }));
   return <QueryView query={query}>{(props) => <MemberForm {...props} />}</QueryView>;
 }

@@ -18,12 +18,7 @@ export function OrganizationScreen({ route, navigation }: ScreenProps<"Organizat
   const selectedTab = route.params?.tab ?? "units";
   return (
     <>
-      <HeaderMenu
-        historyRecordId={organization.id}
-        actions={[
-          { label: t("organization.limits.title"), icon: "euro", onPress: () => navigation.navigate("ApprovalLimits") },
-        ]}
-      />
+      <HeaderMenu historyRecordId={organization.id} actions={[]} />
       <Row role="tablist" align="stretch" style={styles.tabBar}>
         {TABS.map((tab) => (
           <Touchable

@@ -60,6 +60,8 @@ export function UnitSheet({ node, onClose }: { node: UnitNode; onClose: () => vo
       {renderLink(t("organization.units.showMembers"), "people", () =>
         navigation.push("Organization", { tab: "people", unitId: unit.id }),
       )}
+      {node.siteCount > 0 &&
+        renderLink(t("organization.units.showSites"), "place", () => navigation.push("SiteList", { unitId: unit.id }))}
       {renderLink(t("common.history"), "history", () => navigation.push("AuditLog", { entityId: unit.id }))}
       {canEdit && unit.parentId !== null && (
         <ListRow

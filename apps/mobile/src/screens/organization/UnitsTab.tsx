@@ -33,8 +33,13 @@ function OrganizationCard(): ReactElement {
         <ListRow
           icon="business"
           title={t("organization.details.title")}
-          description={[organization.name, facts.join(" · ")].join("\n")}
+          description={facts.join(" · ")}
           onPress={canEdit ? () => navigation.navigate("OrganizationForm") : undefined}
+        />
+        <ListRow
+          icon="euro"
+          title={t("organization.limits.title")}
+          onPress={() => navigation.navigate("ApprovalLimits")}
         />
       </Card>
       <SectionLabel title={t("organization.units.structure")} />

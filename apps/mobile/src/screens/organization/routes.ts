@@ -1,3 +1,5 @@
+import type { Role } from "@ottempera/domain";
+
 import type { RouteTable } from "../routeTypes";
 import { ApprovalLimitFormScreen } from "./ApprovalLimitFormScreen";
 import { ApprovalLimitsScreen } from "./ApprovalLimitsScreen";
@@ -15,8 +17,8 @@ export type OrganizationRouteParams = {
   /** With `unitId` it edits; `parentId` presets a new unit. */
   UnitForm: { unitId?: string; parentId?: string };
   MemberDetail: { memberId: string };
-  /** With `memberId` it edits; `unitId` presets an invitation. */
-  MemberForm: { memberId?: string; unitId?: string };
+  /** With `memberId` it edits; `unitId` and `role` preset an invitation. */
+  MemberForm: { memberId?: string; unitId?: string; role?: Role };
   ApprovalLimits: undefined;
   ApprovalLimitForm: { memberId: string };
   Reassignment: { memberId: string };

@@ -3,58 +3,25 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ApprovalHistory } from "../../components/approvals/ApprovalHistory";
-import { formatApproverName } from "../../components/approvals/approverName";
 import { AttachmentSection } from "../../components/attachments/AttachmentSection";
 import { Page, QueryView } from "../../components/layout";
 import { NonConformitySection } from "../../components/nonConformities/NonConformitySection";
 import { ProcessCard } from "../../components/processes/ProcessCard";
 import { ProtocolSection } from "../../components/processes/ProtocolSection";
 import { StepList } from "../../components/processes/StepList";
-import { Button, Notice } from "../../components/ui";
+import { Button } from "../../components/ui";
 import { usePermission, useProfile } from "../../hooks/useAccount";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
-import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useCacheQuery } from "../../hooks/useQueries";
 import { useRefresh } from "../../hooks/useRefresh";
 import { getProcessDetail, type ProcessDetail } from "../../services/processes/detail";
 import type { ScreenProps } from "../routeTypes";
 import { DraftFooter } from "./DraftFooter";
 import { ActivitiesSection, AddActivityButton } from "./ProcessActivities";
-import { DetailsSection, LinksSection, OffenseSection } from "./ProcessFacts";
+import { DetailsSection, LinksSection } from "./ProcessFacts";
 import { ProcessMenu } from "./ProcessMenu";
-
-/** Says why the process is not active yet. */
-function StatusNotices({ detail: { process, requests, blockers, nameById } }: { detail: ProcessDetail }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const getErrorMessage = useErrorMessage();
-  const isWritable = canWriteProcess(useProfile().member, process);
-  const lastRequest = requests.at(-1);
-  const editAction = {
-    label: t("processes.editTitle"),
-    onPress: () => navigation.navigate("ProcessForm", { processId: process.id }),
-  };
-  return (
-    <>
-      {process.status === "draft" && lastRequest?.status === "rejected" && (
-        <Notice
-          tone="danger"
-          title={t("processes.rejectedBy", { name: formatApproverName(t, lastRequest, nameById) })}
-          messages={[lastRequest.comment ?? ""]}
-        />
-      )}
-      {process.status === "pending_approval" && isWritable && (
-        <Notice tone="info" messages={[t("errors.process_frozen")]} />
-      )}
-      <Notice
-        tone="warning"
-        title={t("common.missingPrerequisites")}
-        messages={blockers.map(getErrorMessage)}
-        action={isWritable ? editAction : undefined}
-      />
-    </>
-  );
-}
+import { StatusNotices } from "./StatusNotices";
+import { OffenseSection } from "../../components/controls/OffenseSection";
 
 function ProcessDetailView({ detail }: { detail: ProcessDetail }): ReactElement {
   const { t } = useTranslation();
@@ -84,15 +51,9 @@ function ProcessDetailView({ detail }: { detail: ProcessDetail }): ReactElement 
       <ProcessCard summary={detail} isHeader />
       <StatusNotices detail={detail} />
       <ActivitiesSection detail={detail} />
-      <StepList
-        title={t("processes.steps.title")}
-        steps={process.steps}
-        requests={currentRequests}
-        nameById={nameById}
-        onPressRequest={openRequest}
-      />
+      <StepList steps={process.steps} requests={currentRequests} nameById={nameById} onPressRequest={openRequest} />
       <DetailsSection detail={detail} />
-      <OffenseSection process={process} />
+      <OffenseSection offenseKeys={process.offenseKeys} />
       <ProtocolSection process={process} />
       <LinksSection detail={detail} />
       <NonConformitySection processId={process.id} />

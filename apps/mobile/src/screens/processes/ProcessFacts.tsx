@@ -1,21 +1,14 @@
-import { findModule, findObligation, OFFENSE_FAMILIES, STANDARDS, type Process } from "@ottempera/domain";
+import { findModule, findObligation } from "@ottempera/domain";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { formatIsoClauses } from "../../components/processes/isoClauseText";
 import { Button, DetailRow, ListRow, Section, Text } from "../../components/ui";
-import { usePermission } from "../../hooks/useAccount";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useFormatter, useLanguage } from "../../hooks/useFormatter";
 import type { ProcessDetail } from "../../services/processes/detail";
 
 const MAX_COLLAPSED_LINKS = 6;
-
-function formatIsoClauses({ isoClauses }: Process): string {
-  return STANDARDS.flatMap(({ key, name }) => {
-    const clauses = isoClauses.filter(({ standard }) => standard === key).map(({ clause }) => clause);
-    return clauses.length > 0 ? `${name} § ${clauses.join(", ")}` : [];
-  }).join("\n");
-}
 
 export function DetailsSection({
   detail: { process, owner, unit, template },
@@ -40,7 +33,7 @@ export function DetailsSection({
       <DetailRow label={t("processes.module")} value={findModule(process.moduleKey)?.name[language]} />
       <DetailRow label={t("processes.template")} value={template?.title} />
       <DetailRow label={t("processes.legalReference")} value={process.legalReference} />
-      <DetailRow label={t("processes.isoClauses.title")} value={formatIsoClauses(process)} />
+      <DetailRow label={t("processes.isoClauses.title")} value={formatIsoClauses(process.isoClauses)} />
       {obligation && (
         <DetailRow
           label={t("processes.obligation")}
@@ -48,28 +41,6 @@ export function DetailsSection({
           onPress={() => navigation.navigate("ObligationDetail", { obligationKey: obligation.key })}
         />
       )}
-    </Section>
-  );
-}
-
-export function OffenseSection({ process }: { process: Process }): ReactElement | null {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const language = useLanguage();
-  // A restricted cache lacks the other processes of the family, so its risk map would misstate them.
-  const canOpenRiskMap = usePermission("records.readAll");
-  const families = OFFENSE_FAMILIES.filter(({ key }) => process.offenseKeys.includes(key));
-  return families.length === 0 ? null : (
-    <Section title={t("processes.offenseFamilies")}>
-      {families.map(({ key, name, article }) => (
-        <ListRow
-          key={key}
-          icon="gavel"
-          title={name[language]}
-          description={t("processes.article", { article })}
-          onPress={canOpenRiskMap ? () => navigation.navigate("OffenseFamily", { offenseKey: key }) : undefined}
-        />
-      ))}
     </Section>
   );
 }

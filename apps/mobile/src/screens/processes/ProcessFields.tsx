@@ -76,7 +76,7 @@ export function ProcessFields({ process, wasSubmitted, templates, nameById }: Pr
 
       {areStepsLocked ? (
         <>
-          <StepList title={t("processes.steps.title")} steps={storedSteps} nameById={nameById} />
+          <StepList steps={storedSteps} nameById={nameById} />
           <Notice tone="info" messages={[t("errors.template_steps_locked")]} />
         </>
       ) : (

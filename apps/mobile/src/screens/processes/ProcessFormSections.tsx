@@ -17,7 +17,7 @@ export function ControlFields(): ReactElement {
   const offenseOptions = OFFENSE_FAMILIES.map(({ key, name, article }) => ({
     value: key,
     label: name[language],
-    description: t("processes.article", { article }),
+    description: t("controls.article", { article }),
   }));
   return (
     <>

@@ -29,7 +29,7 @@ export function ReadOnlyTemplate({
           <Text>{template.description}</Text>
         </Section>
       )}
-      <StepList title={t("processes.steps.title")} steps={template.steps} nameById={nameById} />
+      <StepList steps={template.steps} nameById={nameById} />
       {template.activities.length > 0 && (
         <Section title={t("processes.templates.activities")}>
           {template.activities.map((activity, index) => (

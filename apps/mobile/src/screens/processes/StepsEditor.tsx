@@ -12,7 +12,7 @@ import { useFieldArray, useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { SelectField, TextField } from "../../components/fields";
-import { Button, Card, Column, IconButton, Row, SectionLabel, Text } from "../../components/ui";
+import { Button, Card, Column, IconButton, SectionLabel, Text } from "../../components/ui";
 
 const DECIDING_ROLES = roleSchema.options.filter((role) => hasPermission(role, "approvals.decide"));
 
@@ -37,25 +37,21 @@ export function StepsEditor(): ReactElement {
       </Text>
       {fields.map((field, index) => {
         const label = t("processes.steps.step", { number: index + 1 });
-        const buttons = (
-          <Row justify="flex-end">
-            {index > 0 && (
-              <IconButton
-                icon="arrow-upward"
-                label={t("processes.steps.moveUp", { number: index + 1 })}
-                onPress={() => swap(index, index - 1)}
-              />
-            )}
-            <IconButton
-              icon="delete-outline"
-              label={t("common.removeItem", { name: label })}
-              onPress={() => remove(index)}
-            />
-          </Row>
-        );
         return (
           <Card key={field.id} gap="md">
-            <TextField control={control} name={`steps.${index}.title`} label={label} isRequired />
+            <TextField
+              control={control}
+              name={`steps.${index}.title`}
+              label={label}
+              isRequired
+              accessory={
+                <IconButton
+                  icon="delete-outline"
+                  label={t("common.removeItem", { name: label })}
+                  onPress={() => remove(index)}
+                />
+              }
+            />
             <SelectField
               control={control}
               name={`steps.${index}.approverRole`}
@@ -70,7 +66,14 @@ export function StepsEditor(): ReactElement {
               source={{ collection: "members", permission: "approvals.decide" }}
               isNullable
             />
-            {buttons}
+            {index > 0 && (
+              <Button
+                label={t("processes.steps.moveUp", { number: index })}
+                icon="arrow-upward"
+                variant="link"
+                onPress={() => swap(index, index - 1)}
+              />
+            )}
           </Card>
         );
       })}

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { RecordCard } from "../../components/layout";
-import { Badge, StatusBadge, TONE_BY_LEVEL } from "../../components/ui";
+import { StatusBadge, TONE_BY_LEVEL } from "../../components/ui";
 import { useLanguage } from "../../hooks/useFormatter";
 
 export function TemplateCard({ template, onPress }: { template: ProcessTemplate; onPress?: () => void }): ReactElement {
@@ -13,14 +13,10 @@ export function TemplateCard({ template, onPress }: { template: ProcessTemplate;
   return (
     <RecordCard
       reference={t(`values.processType.${type}`)}
-      badges={
-        <>
-          <Badge label={t(`values.riskLevel.${riskLevel}`)} tone={TONE_BY_LEVEL[riskLevel]} />
-          {template.archivedAt !== null && <StatusBadge status="archived" />}
-        </>
-      }
+      badges={template.archivedAt !== null && <StatusBadge status="archived" />}
       title={title}
       facts={[
+        { icon: "flag", text: t(`values.riskLevel.${riskLevel}`), color: TONE_BY_LEVEL[riskLevel] },
         {
           icon: "approval",
           text: t("processes.templates.approvalCount", { count: steps.filter(isApprovalStep).length }),

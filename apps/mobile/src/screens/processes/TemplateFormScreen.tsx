@@ -7,9 +7,6 @@ import { ChoiceField, SelectField, TextField } from "../../components/fields";
 import { HeaderMenu, Page, QueryView } from "../../components/layout";
 import { Button } from "../../components/ui";
 import { usePermission } from "../../hooks/useAccount";
-import { useAppNavigation } from "../../hooks/useAppNavigation";
-import { useCommand } from "../../hooks/useCommand";
-import { useConfirm } from "../../hooks/useConfirm";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { useModuleOptions } from "../../hooks/useModuleOptions";
 import { useSnapshotQuery } from "../../hooks/useQueries";
@@ -23,31 +20,14 @@ import { StepsEditor } from "./StepsEditor";
 import { TemplateActivitiesEditor } from "./TemplateActivitiesEditor";
 import { getTemplateValues, saveTemplateForm, templateFormSchema } from "./templateForm";
 import { useProcessOptions } from "./useProcessOptions";
+import { useArchiveAction } from "../../hooks/useArchiveAction";
 
 function TemplateMenu({ template }: { template: ProcessTemplate }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const requestConfirmation = useConfirm();
-  const runArchive = useCommand(archiveTemplate);
-
-  async function confirmArchiving(): Promise<void> {
-    const confirmation = {
-      title: t("processes.templates.archiveTitle"),
-      message: t("processes.templates.archiveMessage"),
-      confirmLabel: t("common.archive"),
-      isDestructive: true,
-    };
-    if ((await requestConfirmation(confirmation)) && (await runArchive(template))) {
-      navigation.goBack();
-    }
-  }
-
-  return (
-    <HeaderMenu
-      historyRecordId={template.id}
-      actions={[{ label: t("common.archive"), icon: "archive", isDestructive: true, onPress: confirmArchiving }]}
-    />
+  const archiveAction = useArchiveAction(template.title, t("processes.templates.archiveMessage"), (context) =>
+    archiveTemplate(context, template),
   );
+  return <HeaderMenu historyRecordId={template.id} actions={[archiveAction]} />;
 }
 
 function TemplateForm({ template }: { template: ProcessTemplate | null }): ReactElement {

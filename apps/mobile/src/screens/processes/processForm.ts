@@ -27,16 +27,21 @@ export function createProcessFormSchema(language: Language): z.ZodType<ProcessFo
   return fieldsSchema.extend({ amountCents: createAmountSchema(language) });
 }
 
-export function getNewProcessValues(member: Member, moduleKey: string = CORE_MODULE_KEY): Partial<ProcessFormValues> {
+export type ProcessPreset = Partial<Pick<Process, "type" | "moduleKey" | "offenseKeys">>;
+
+export function getNewProcessValues(
+  member: Member,
+  { type, moduleKey = CORE_MODULE_KEY, offenseKeys = [] }: ProcessPreset,
+): Partial<ProcessFormValues> {
   return {
     title: "",
-    type: hasPermission(member.role, "processes.write") ? undefined : "authorization",
+    type: hasPermission(member.role, "processes.write") ? type : "authorization",
     ownerId: member.id,
     moduleKey,
     riskLevel: "medium",
     steps: [],
     isoClauses: [],
-    offenseKeys: [],
+    offenseKeys,
     amountCents: "",
     isDraft: false,
   };

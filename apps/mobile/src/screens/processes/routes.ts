@@ -1,6 +1,7 @@
 import type { ProcessFilter } from "../../services/processes/list";
 import type { RouteTable } from "../routeTypes";
 import { ProcessDetailScreen } from "./ProcessDetailScreen";
+import type { ProcessPreset } from "./processForm";
 import { ProcessFormScreen } from "./ProcessFormScreen";
 import { ProcessListScreen } from "./ProcessListScreen";
 import { TemplateFormScreen } from "./TemplateFormScreen";
@@ -9,8 +10,8 @@ import { TemplateListScreen } from "./TemplateListScreen";
 export type ProcessRouteParams = {
   ProcessList: ProcessFilter | undefined;
   ProcessDetail: { processId: string };
-  /** With `processId` it edits; `moduleKey` presets a new process. */
-  ProcessForm: { processId?: string; moduleKey?: string } | undefined;
+  /** With `processId` it edits; the other fields preset a new process. */
+  ProcessForm: ({ processId?: string } & ProcessPreset) | undefined;
   TemplateList: undefined;
   TemplateForm: { templateId?: string };
 };
