@@ -1,10 +1,18 @@
 // A valid request for every route, given a company of the fixture. Text after the path names a variant.
 import { SITES_CSV } from "./fixture";
+import {
+  buildActivityFields,
+  buildAssetFields,
+  buildNonConformityFields,
+  buildProcessFields,
+  buildSiteFields,
+  buildTemplateFields,
+  NESTED_ID,
+  TIMESTAMP,
+} from "./validFields";
 import { TEST_PASSWORD } from "../../../dev/logins";
 
 const id = "00000000-0000-4000-8000-000000000001";
-const NESTED_ID = "00000000-0000-4000-8000-000000000002";
-const TIMESTAMP = "2027-01-15T08:00:00Z";
 const PERIOD = { from: "2027-01-01", to: "2027-01-31" };
 const NEW_PASSWORD = "a-new-password";
 const PAGE = { limit: 50, cursor: undefined };
@@ -19,93 +27,6 @@ function buildUpdate(record, fields) {
 
 function buildArchive(record) {
   return { params: { id: record.id }, query: { version: record.version } };
-}
-
-function buildActivityFields({ officer, site, asset }) {
-  return {
-    title: "Check the seal",
-    assigneeId: officer.id,
-    dueDate: "2027-02-28",
-    recurrence: "custom",
-    intervalMonths: 6,
-    recurrenceAnchor: "document_expiry",
-    filingLeadMonths: 1,
-    requiresEvidence: true,
-    siteId: site.id,
-    assetId: asset.id,
-    subjectName: "Contractor",
-    checklistItems: [{ id: NESTED_ID, text: "Seal intact", mandatory: true, checked: false, outcome: null }],
-  };
-}
-
-function buildSteps({ approver }) {
-  return [{ id: NESTED_ID, order: 1, title: "Approval", approverRole: "approver", approverId: approver.id }];
-}
-
-function buildProcessFields(company) {
-  return {
-    title: "Purchase",
-    type: "authorization",
-    moduleKey: "fire_safety",
-    description: "New hoses",
-    riskLevel: "high",
-    ownerId: company.officer.id,
-    unitId: company.emptyUnit.id,
-    siteIds: [company.site.id],
-    assetIds: [company.asset.id],
-    steps: buildSteps(company),
-    isoClauses: [{ standard: "iso9001", clause: "8.4" }],
-    offenseKeys: ["public_corruption"],
-    protocol: "Two quotes",
-    legalReference: "Art. 6",
-    amountCents: 100,
-    counterparty: "Supplier",
-    status: "draft",
-  };
-}
-
-function buildTemplateFields(company) {
-  const activity = {
-    title: "Check",
-    dueInDays: 30,
-    recurrence: "custom",
-    intervalMonths: 6,
-    checklistItems: [{ text: "Signed" }],
-  };
-  return {
-    title: "Purchase",
-    type: "authorization",
-    moduleKey: "core",
-    steps: buildSteps(company),
-    activities: [activity],
-  };
-}
-
-function buildSiteFields({ emptyUnit }) {
-  return { name: "East plant", addressText: "Via Po 3", unitId: emptyUnit.id, lat: 45.4, lon: 9.1 };
-}
-
-function buildAssetFields({ emptySite }) {
-  return {
-    siteId: emptySite.id,
-    code: "EXT-900",
-    category: "fire_hydrant",
-    name: "Hydrant",
-    position: "Yard",
-    serialNumber: "007",
-    registeredAt: TIMESTAMP,
-  };
-}
-
-function buildNonConformityFields({ operator, roundProcess }) {
-  return {
-    description: "Missing sign",
-    severity: "high",
-    dueDate: "2027-02-15",
-    assigneeId: operator.id,
-    processId: roundProcess.id,
-    isModelViolation: false,
-  };
 }
 
 export const PUBLIC_REQUEST_BUILDERS = {

@@ -4,6 +4,7 @@ import {
   buildNewAsset,
   getAssetChanges,
   isActivityFinished,
+  normalizeAssetCategory,
   type Asset,
   type CreateAssetRequest,
   type NewRecord,
@@ -34,14 +35,15 @@ function moveUnfinishedActivities(context: AuditedContext, asset: Asset, siteId:
 }
 
 export function createAsset(context: AuditedContext, request: CreateAssetRequest): Asset {
-  const asset = buildNewAsset(request, context.now);
+  const asset = buildNewAsset({ ...request, category: normalizeAssetCategory(request.category) }, context.now);
   assertSiteAcceptsAsset(context, asset);
   return insertRecord(context, "assets", asset);
 }
 
 export function updateAsset(context: AuditedContext, assetId: string, { version, ...edit }: UpdateAssetRequest): Asset {
   const asset = getEditableRecord(context, "assets", assetId, version);
-  const changes = getAssetChanges(asset, edit, context.now);
+  const category = normalizeAssetCategory(edit.category ?? asset.category);
+  const changes = getAssetChanges(asset, { ...edit, category }, context.now);
   assertSiteAcceptsAsset(context, { ...asset, ...changes });
   if (changes.siteId !== undefined) {
     moveUnfinishedActivities(context, asset, changes.siteId);

@@ -14,9 +14,11 @@ describe("ASSET_CATEGORIES", () => {
 });
 
 describe("getAssetCategoryName", () => {
-  it("returns the catalog name in the given language", () => {
-    expect(getAssetCategoryName("fire_extinguisher", "it")).toBe("Estintore");
-    expect(getAssetCategoryName("fire_extinguisher", "en")).toBe("Fire extinguisher");
+  it.each([
+    ["it", "Estintore"],
+    ["en", "Fire extinguisher"],
+  ])("returns the catalog name in language %s", (language, expectedName) => {
+    expect(getAssetCategoryName("fire_extinguisher", language)).toBe(expectedName);
   });
 
   it.each(["Defibrillatore DAE", "constructor"])("returns the user's category %s unchanged", (category) => {

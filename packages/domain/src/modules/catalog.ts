@@ -7,6 +7,7 @@ import { healthSafetyModule } from "./manifests/healthSafety";
 import { privacyModule } from "./manifests/privacy";
 import { utilitiesModule } from "./manifests/utilities";
 import type { ModuleManifest, Obligation } from "./schemas";
+import { ApiError } from "../schemas";
 
 export const CATALOG_COMPILED_ON = "2027-01-08";
 
@@ -31,4 +32,12 @@ export function findModule(key: string): ModuleManifest | undefined {
 /** Accepts null, the `obligationKey` of a process that was not adopted from the catalog. */
 export function findObligation(key: string | null): Obligation | undefined {
   return OBLIGATIONS.find((obligation) => obligation.key === key);
+}
+
+export function getObligation(obligationKey: string): Obligation {
+  const obligation = findObligation(obligationKey);
+  if (!obligation) {
+    throw new ApiError("not_found", `obligationKey=${obligationKey} is not in the catalog`);
+  }
+  return obligation;
 }

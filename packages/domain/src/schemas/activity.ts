@@ -15,7 +15,7 @@ import {
 } from "./common";
 import { MAX_CHECKLIST_ITEMS, MAX_INTERVAL_MONTHS } from "./limits";
 
-export const activityStatusSchema = z.enum(["open", "in_progress", "done", "overdue", "cancelled"]);
+const activityStatusSchema = z.enum(["open", "in_progress", "done", "overdue", "cancelled"]);
 export type ActivityStatus = z.infer<typeof activityStatusSchema>;
 
 export const recurrenceSchema = z.enum(["none", "monthly", "quarterly", "yearly", "custom"]);

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { baseRecordSchema, idSchema } from "./common";
 
-export const attachmentOwnerTypeSchema = z.enum([
+const attachmentOwnerTypeSchema = z.enum([
   "activity",
   "survey",
   "approval",

@@ -22,7 +22,7 @@ export const changePasswordSchema = z.object({
 });
 export type ChangePasswordRequest = z.infer<typeof changePasswordSchema>;
 
-export const membershipSchema = z.object({
+const membershipSchema = z.object({
   memberId: idSchema,
   orgId: idSchema,
   organizationName: z.string(),

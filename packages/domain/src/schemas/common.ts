@@ -15,7 +15,7 @@ const yearRangeError = { error: "year must be from 1900 to 2199" };
 
 /** UUIDs compare without regard to case; stored ids are lower case. */
 export const idSchema = z.uuid().toLowerCase();
-export const versionSchema = z.int().positive();
+const versionSchema = z.int().positive();
 
 /** A date without a time or a time zone, as `YYYY-MM-DD`. */
 export const calendarDateSchema = z.iso.date().refine(hasSupportedYear, yearRangeError);

@@ -61,7 +61,7 @@ export const createNonConformitySchema = editableFieldsSchema.required({ descrip
 });
 export type CreateNonConformityRequest = z.infer<typeof createNonConformitySchema>;
 
-export const updateNonConformitySchema = versionedRequestSchema.extend({
+const updateNonConformitySchema = versionedRequestSchema.extend({
   ...editableFieldsSchema.shape,
   correctiveAction: requiredTextSchema.optional(),
 });

@@ -88,7 +88,7 @@ export const createProcessSchema = editableFieldsSchema
   });
 export type CreateProcessRequest = z.infer<typeof createProcessSchema>;
 
-export const updateProcessSchema = versionedRequestSchema.extend({
+const updateProcessSchema = versionedRequestSchema.extend({
   ...editableFieldsSchema.partial().shape,
   status: createProcessSchema.shape.status,
 });

@@ -39,6 +39,13 @@ describe("decisions", () => {
     expect(await listPendingRequests(company)).toMatchObject([
       { stepTitle: "Final approval", approverId: company.approver.id },
     ]);
+  });
+
+  it("keeps the process pending after step 1", async () => {
+    const request = await createPendingRequest(company, { steps: TWO_APPROVAL_STEPS });
+
+    await sendAction(company.admin, "approve", request);
+
     expect((await fetchProcess(company, request.processId)).status).toBe("pending_approval");
   });
 

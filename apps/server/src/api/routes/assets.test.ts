@@ -3,8 +3,7 @@ import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, it } from "vitest";
 
 import { createCompany } from "../../../../../tests/support/company";
-import { postSurvey } from "../../../../../tests/support/field";
-import { fetchRecord } from "../../../../../tests/support/field";
+import { postSurvey, fetchRecord } from "../../../../../tests/support/field";
 import { createActivity, createAsset, createSite, createUnit } from "../../../../../tests/support/records";
 
 let company;

@@ -74,13 +74,21 @@ describe("revocation", () => {
 });
 
 describe("a delegate's decision", () => {
-  it("records both people", async () => {
+  it("records both people on the request", async () => {
     await sendDelegation(company.approver, company.admin);
     const request = await createPendingRequest(company);
 
     const response = await sendAction(company.admin, "approve", request);
 
     expect(response.body).toMatchObject({ approverId: company.approver.id, decidedBy: company.admin.id });
+  });
+
+  it("records both people in the audit event", async () => {
+    await sendDelegation(company.approver, company.admin);
+    const request = await createPendingRequest(company);
+
+    await sendAction(company.admin, "approve", request);
+
     expect(company.listAuditEvents(request.id).at(-1)).toMatchObject({
       actorId: company.admin.id,
       diff: { delegatorId: { to: company.approver.id } },

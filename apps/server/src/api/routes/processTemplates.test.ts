@@ -43,13 +43,20 @@ it("creates the default activities for the owner of the process", async () => {
   ]);
 });
 
-it("leaves a process unchanged when its template changes", async () => {
+it("gives an authorization template whose steps are removed the default step", async () => {
   const template = await createTemplate(company);
-  const process = await createAuthorization(company, { templateId: template.id });
 
   const response = await company.admin.patch(`/process-templates/${template.id}`, { version: 1, steps: [] });
 
   expect(response.body.steps).toMatchObject([{ title: "Approval" }]);
+});
+
+it("leaves a process unchanged when its template changes", async () => {
+  const template = await createTemplate(company);
+  const process = await createAuthorization(company, { templateId: template.id });
+
+  await company.admin.patch(`/process-templates/${template.id}`, { version: 1, steps: [] });
+
   expect((await fetchProcess(company, process.id)).steps).toHaveLength(2);
 });
 

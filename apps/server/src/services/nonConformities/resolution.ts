@@ -29,7 +29,7 @@ function getOpenNonConformity(context: WriteContext, nonConformityId: string, ve
   return nonConformity;
 }
 
-function updateNonConformity(
+export function updateNonConformity(
   context: WriteContext,
   nonConformityId: string,
   { version, ...edit }: UpdateNonConformityRequest,
@@ -55,10 +55,10 @@ export function closeNonConformity(
   { version, ...decision }: CloseNonConformityRequest,
 ): NonConformity {
   const nonConformity = getOpenNonConformity(context, nonConformityId, version);
+  const attachments = listRecords(context, "attachments", { ownerType: "non_conformity", ownerId: nonConformity.id });
   const state = {
     nonConformity,
-    attachmentCount: listRecords(context, "attachments", { ownerType: "non_conformity", ownerId: nonConformity.id })
-      .length,
+    attachmentCount: attachments.length,
     closer: context.member,
     members: listRecords(context, "members"),
   };

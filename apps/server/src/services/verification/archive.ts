@@ -1,4 +1,4 @@
-// Verifies an evidence export in place: it needs no server, and extracts nothing.
+// Verifies an evidence export without a server and without extracting it.
 import { createInterface } from "node:readline";
 import type { Readable } from "node:stream";
 import { json } from "node:stream/consumers";

@@ -1,4 +1,3 @@
-import { normalizeAssetCategory } from "../../modules";
 import type { Activity, CreateActivityRequest } from "../../schemas";
 import { getDayOfMonth } from "../calendar";
 import type { NewRecord } from "../records";
@@ -23,7 +22,7 @@ export function buildNewActivity(request: CreateActivityRequest): NewRecord<Acti
     siteId: request.siteId ?? null,
     assetId: request.assetId ?? null,
     subjectName: request.subjectName ?? null,
-    assetCategory: request.assetCategory ? normalizeAssetCategory(request.assetCategory) : null,
+    assetCategory: request.assetCategory ?? null,
     status: "open",
     seriesId: request.id,
     seriesDate: request.dueDate,

@@ -29,7 +29,7 @@ export function calculateFilingDeadline(expiryDate: CalendarDate, filingLeadMont
   return addCalendarMonths(expiryDate, -(filingLeadMonths ?? 0));
 }
 
-export interface NextSchedule {
+interface NextSchedule {
   dueDate: CalendarDate;
   anchorDay: number;
 }

@@ -1,5 +1,5 @@
 import { ApiError, type Member, type NonConformity, type UpdateNonConformityRequest } from "../../schemas";
-import { assertPermission, hasPermission } from "../permissions";
+import { assertPermission } from "../permissions";
 import { getChangedFields, type RecordChanges } from "../records";
 
 export type NonConformityEdit = Omit<UpdateNonConformityRequest, "version">;

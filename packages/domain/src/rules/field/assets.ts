@@ -1,5 +1,4 @@
 import { normalizeAssetCode } from "./codes";
-import { normalizeAssetCategory } from "../../modules";
 import { ApiError, type Asset, type CreateAssetRequest, type UpdateAssetRequest } from "../../schemas";
 import { resolveDeviceTime } from "../deviceTime";
 import { getChangedFields, type NewRecord, type RecordChanges } from "../records";
@@ -12,7 +11,7 @@ export function buildNewAsset(request: CreateAssetRequest, now: Date): NewRecord
     siteId: request.siteId,
     code: request.code,
     normalizedCode: normalizeAssetCode(request.code),
-    category: normalizeAssetCategory(request.category),
+    category: request.category,
     condition: request.condition ?? "good",
     name: request.name ?? null,
     position: request.position ?? null,
@@ -27,7 +26,6 @@ export function buildNewAsset(request: CreateAssetRequest, now: Date): NewRecord
 export function getAssetChanges(asset: Asset, { registeredAt, ...edit }: AssetEdit, now: Date): RecordChanges<Asset> {
   const fields = getChangedFields(asset, {
     ...edit,
-    category: normalizeAssetCategory(edit.category ?? asset.category),
     // A survey does not raise `version`, so an edit that was made before it would otherwise replace its finding.
     condition: asset.lastSurveyId === null ? edit.condition : undefined,
   });

@@ -1,4 +1,4 @@
-import { findObligation, type Obligation } from "../../modules";
+import type { Obligation } from "../../modules";
 import {
   ApiError,
   type Activity,
@@ -34,14 +34,6 @@ interface AdoptionPlan {
   /** The process to create when the obligation has none. Its `siteIds` include those of an existing process. */
   processRequest: CreateProcessRequest;
   newActivities: NewRecord<Activity>[];
-}
-
-export function getObligation(obligationKey: string): Obligation {
-  const obligation = findObligation(obligationKey);
-  if (!obligation) {
-    throw new ApiError("not_found", `obligationKey=${obligationKey} is not in the catalog`);
-  }
-  return obligation;
 }
 
 /** Returns the expiry of the certificate held at adoption. The first occurrence stores it until completion replaces it. */

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
-import { getObligation } from "./adoption";
 import { calculateFirstDueDate, getDefaultFirstDueDate } from "./schedule";
+import { getObligation } from "../../modules";
 
 describe("getDefaultFirstDueDate", () => {
   it.each([
