@@ -16,8 +16,7 @@ export interface ApiRequest {
   signal?: AbortSignal;
 }
 
-export interface FileRequest
-  extends Pick<ApiRequest, "path" | "query" | "headers">, Pick<DownloadRequest, "cachePath"> {}
+interface FileRequest extends Pick<ApiRequest, "path" | "query" | "headers">, Pick<DownloadRequest, "cachePath"> {}
 
 /** Both methods reject with an `ApiError` or a `NetworkError`. */
 export interface ApiClient {

@@ -1,9 +1,10 @@
 import type { BaseRecord, CollectionName, RecordByCollection } from "@ottempera/domain";
-import { eq, sql, type Column, type SQL } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
+import { isInList } from "./conditions";
 import type { Database } from "./connection";
 import * as schema from "./schema";
-import { getSearchText } from "./search";
+import { getSearchText, listSearchTerms } from "./search";
 
 type CacheTable = typeof schema.units;
 
@@ -11,16 +12,6 @@ type CacheTable = typeof schema.units;
 export function getCacheTable(collection: CollectionName): CacheTable {
   const tableByCollection: Record<CollectionName, unknown> = schema;
   return tableByCollection[collection] as CacheTable;
-}
-
-/** As `inArray`, without its limit on the number of values. */
-export function isInList(column: Column, values: string[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
-}
-
-/** As `eq`, but no condition when `value` is undefined. */
-export function matchOptional(column: Column, value: string | undefined): SQL | undefined {
-  return value === undefined ? undefined : eq(column, value);
 }
 
 export async function findCachedRecord<Name extends CollectionName>(
@@ -33,6 +24,16 @@ export async function findCachedRecord<Name extends CollectionName>(
   return (row?.record ?? null) as RecordByCollection[Name] | null;
 }
 
+export async function readCachedRecords(
+  database: Database,
+  collection: CollectionName,
+  ids: string[],
+): Promise<Map<string, BaseRecord>> {
+  const table = getCacheTable(collection);
+  const rows = await database.select({ record: table.record }).from(table).where(isInList(table.id, ids));
+  return new Map(rows.map(({ record }) => [record.id, record]));
+}
+
 /** Inserts or replaces `records` in one statement. A row never returns to an earlier `generation`. */
 export async function putRecords(
   database: Database,
@@ -43,12 +44,17 @@ export async function putRecords(
   if (records.length === 0) {
     return;
   }
-  const rows = JSON.stringify(records.map((record) => [record.id, getSearchText(record), record]));
+  const rows = records.map((record) => {
+    const searchText = getSearchText(record);
+    return [record.id, searchText, listSearchTerms(searchText), record];
+  });
   await database.run(sql`
-    insert into ${getCacheTable(collection)} (id, search_text, record, generation)
-    select value ->> 0, value ->> 1, value -> 2, ${generation} from json_each(${rows}) where true
+    insert into ${getCacheTable(collection)} (id, search_text, search_terms, record, generation)
+    select value ->> 0, value ->> 1, value -> 2, value -> 3, ${generation}
+    from json_each(${JSON.stringify(rows)}) where true
     on conflict (id) do update set
-      search_text = excluded.search_text, record = excluded.record, generation = max(generation, excluded.generation)`);
+      search_text = excluded.search_text, search_terms = excluded.search_terms,
+      record = excluded.record, generation = max(generation, excluded.generation)`);
 }
 
 export async function deleteRecords(database: Database, collection: CollectionName, ids: string[]): Promise<void> {

@@ -2,7 +2,16 @@ import { Mutex } from "async-mutex";
 import { drizzle, type AsyncRemoteCallback, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
 import migrations from "./migrations.json";
+import { buildTriggerStatements } from "./triggers";
 import type { SqliteAdapter, SqliteConnection } from "../adapters/sqlite";
+
+/** A page of a sync fits in the 16 MB cache, and the statement journals that triggers need stay off the disk. */
+const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA cache_size = -16000;
+  PRAGMA temp_store = MEMORY;`;
 
 export type Database = SqliteRemoteDatabase;
 
@@ -42,6 +51,7 @@ async function applyMigrations(connection: SqliteConnection, statementLists: str
   if (schemaVersion < statementLists.length) {
     const statements = [
       ...statementLists.slice(schemaVersion).flat(),
+      ...buildTriggerStatements(),
       `PRAGMA user_version = ${statementLists.length};`,
     ];
     await runAtomically(connection, () => connection.executeScript(statements.join("\n")));
@@ -50,7 +60,7 @@ async function applyMigrations(connection: SqliteConnection, statementLists: str
 
 export async function openDatabaseFile(sqlite: SqliteAdapter, fileName: string): Promise<DatabaseFile> {
   const connection = await sqlite.openConnection(fileName);
-  await connection.executeScript("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;");
+  await connection.executeScript(CONNECTION_PRAGMAS);
   await applyMigrations(connection, migrations);
 
   const executeQuery: AsyncRemoteCallback = async (sql, parameters, method) => {

@@ -56,6 +56,9 @@ export async function attachFiles(
   owner: AttachmentOwnerReference,
   files: StoredFile[],
 ): Promise<void> {
+  if (files.length === 0) {
+    return;
+  }
   assertAttachmentCount((await listAttachments(context, owner.ownerId)).length + files.length);
   for (const file of files) {
     const { fileName, mime, sizeBytes } = file;

@@ -1,11 +1,13 @@
 // The choices of the fields and filters that select a record.
 import { getRecordName, hasPermission, listAncestorUnitIds, type Permission } from "@ottempera/domain";
-import { and } from "drizzle-orm";
+import { and, not } from "drizzle-orm";
 
+import { listAssets } from "./assets/list";
 import type { QueryContext } from "./context";
+import { matchPermission } from "./members/conditions";
 import { listRecords, listRecordsByIds } from "./records";
-import { matchOptional } from "../database/cache";
-import { assets, members, processes, sites, units } from "../database/schema";
+import { isInList } from "../database/conditions";
+import { members, processes, sites, units } from "../database/schema";
 import { matchSearch } from "../database/search";
 
 export interface Option<Value extends string = string> {
@@ -30,14 +32,18 @@ export async function listRecordOptions(
   search: string,
 ): Promise<Option[]> {
   switch (source.collection) {
-    case "members":
-      return (await listRecords(context, "members", matchSearch(members, search)))
-        .filter(
-          ({ id, active, role }) =>
-            active && hasPermission(role, source.permission ?? "records.read") && !source.excludedIds?.includes(id),
-        )
-        .slice(0, MAX_OPTION_COUNT)
-        .map((member) => ({ value: member.id, label: member.displayName, description: member.email }));
+    case "members": {
+      const condition = and(
+        matchPermission(source.permission ?? "records.read"),
+        not(isInList(members.id, source.excludedIds ?? [])),
+        matchSearch(members, search),
+      );
+      return (await listRecords(context, "members", condition, MAX_OPTION_COUNT)).map((member) => ({
+        value: member.id,
+        label: member.displayName,
+        description: member.email,
+      }));
+    }
     case "units": {
       const allUnits = await listRecords(context, "units");
       const { role, unitId } = context.member;
@@ -60,8 +66,8 @@ export async function listRecordOptions(
         description: site.addressText,
       }));
     case "assets": {
-      const condition = and(matchOptional(assets.siteId, source.siteId), matchSearch(assets, search));
-      return (await listRecords(context, "assets", condition, MAX_OPTION_COUNT)).map((asset) => ({
+      const range = { offset: 0, limit: MAX_OPTION_COUNT };
+      return (await listAssets(context, { siteId: source.siteId, search }, range)).map(({ asset }) => ({
         value: asset.id,
         label: asset.code,
         description: [asset.name, asset.position].filter(Boolean).join(" · "),

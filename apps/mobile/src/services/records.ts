@@ -1,8 +1,10 @@
-import { ApiError, type CollectionName, type RecordByCollection } from "@ottempera/domain";
-import { and, isNull, type SQL } from "drizzle-orm";
+import { ApiError, type CollectionName, type OrgUnit, type RecordByCollection } from "@ottempera/domain";
+import { and, isNull, sql, type SQL } from "drizzle-orm";
 
 import type { QueryContext } from "./context";
-import { findCachedRecord, getCacheTable, isInList } from "../database/cache";
+import { findCachedRecord, getCacheTable } from "../database/cache";
+import { isInList } from "../database/conditions";
+import { units } from "../database/schema";
 
 /** Returns the record, archived or not; null when `id` is absent or outside the cache. */
 export async function findRecord<Name extends CollectionName>(
@@ -58,4 +60,16 @@ export function listRecordsByIds<Name extends CollectionName>(
   ids: string[],
 ): Promise<RecordByCollection[Name][]> {
   return selectRecords(context, collection, isInList(getCacheTable(collection).id, ids));
+}
+
+/** Returns the unarchived units among `unitIds` and their ancestors, for a rule that only walks up the tree. */
+export function listUnitsWithAncestors(context: QueryContext, unitIds: string[]): Promise<OrgUnit[]> {
+  const isAncestor = sql`${units.id} in (
+    with recursive ancestors (id) as (
+      select value from json_each(${JSON.stringify(unitIds)})
+      union select parent_id from ancestors join ${units} using (id)
+    )
+    select id from ancestors
+  )`;
+  return listRecords(context, "units", isAncestor);
 }

@@ -9,10 +9,12 @@ import {
   type UnitContents,
   type UpdateUnitRequest,
 } from "@ottempera/domain";
+import { count, isNull } from "drizzle-orm";
+import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import type { CommandContext, QueryContext } from "./context";
 import { listRecords } from "./records";
-import { units } from "../database/schema";
+import { members, sites, units } from "../database/schema";
 import { matchSearch } from "../database/search";
 import { enqueueCreate, enqueueUpdate } from "../sync/enqueue";
 
@@ -22,21 +24,35 @@ export interface UnitNode extends UnitContents {
   depth: number;
 }
 
+async function countByUnit(
+  { database }: QueryContext,
+  table: typeof members | typeof sites | typeof units,
+  unitId: SQLiteColumn,
+): Promise<Map<unknown, number>> {
+  const rows = await database
+    .select({ unitId, rowCount: count() })
+    .from(table)
+    .where(isNull(table.archivedAt))
+    .groupBy(unitId);
+  return new Map(rows.map((row) => [row.unitId, row.rowCount]));
+}
+
 async function createContentCounter(context: QueryContext): Promise<(unitId: string) => UnitContents> {
-  const allUnits = await listRecords(context, "units");
-  const members = await listRecords(context, "members");
-  const sites = await listRecords(context, "sites");
+  const childCounts = await countByUnit(context, units, units.parentId);
+  const memberCounts = await countByUnit(context, members, members.unitId);
+  const siteCounts = await countByUnit(context, sites, sites.unitId);
   return (unitId) => ({
-    childCount: allUnits.filter((unit) => unit.parentId === unitId).length,
-    memberCount: members.filter((member) => member.unitId === unitId).length,
-    siteCount: sites.filter((site) => site.unitId === unitId).length,
+    childCount: childCounts.get(unitId) ?? 0,
+    memberCount: memberCounts.get(unitId) ?? 0,
+    siteCount: siteCounts.get(unitId) ?? 0,
   });
 }
 
 /** Returns the units that match `search`, depth first, with siblings by name. */
 export async function listUnitTree(context: QueryContext, search?: string): Promise<UnitNode[]> {
   const allUnits = await listRecords(context, "units");
-  const matchingIds = new Set((await listRecords(context, "units", matchSearch(units, search))).map(({ id }) => id));
+  const matchingUnits = search ? await listRecords(context, "units", matchSearch(units, search)) : allUnits;
+  const matchingIds = new Set(matchingUnits.map(({ id }) => id));
   const countContents = await createContentCounter(context);
   const rootId = getRootUnit(allUnits).id;
   const connectedIds = new Set(listSubtreeUnitIds(allUnits, rootId));

@@ -1,6 +1,6 @@
 import { getCalendarDate, type Membership } from "@ottempera/domain";
 import type { Mutex } from "async-mutex";
-import { countDistinct, inArray, sql } from "drizzle-orm";
+import { countDistinct, eq, inArray, sql } from "drizzle-orm";
 import isEqual from "fast-deep-equal";
 import type { StoreApi } from "zustand/vanilla";
 
@@ -8,9 +8,8 @@ import type { Adapters } from "../adapters";
 import { UNSENT_STATUSES } from "./outboxQueries";
 import { pullStateSetting } from "./pullState";
 import type { MemberClient } from "../api/memberClient";
-import { findCachedRecord } from "../database/cache";
 import type { Database, DatabaseFile } from "../database/connection";
-import { orgModules, outbox } from "../database/schema";
+import { members, organizations, orgModules, outbox } from "../database/schema";
 import type { AccountState, Profile } from "../stores/accountStore";
 
 /** One membership on one server. Its cache, outbox and drafts are in a database file of their own. */
@@ -24,13 +23,17 @@ export interface Account extends DatabaseFile {
 }
 
 async function readProfile({ membership, adapters }: Account, database: Database): Promise<Profile | null> {
-  const member = await findCachedRecord(database, "members", membership.memberId);
-  const organization = await findCachedRecord(database, "organizations", membership.orgId);
-  if (!member || !organization) {
+  const rows = await database
+    .select({ member: members.record, organization: organizations.record, orgModule: orgModules.record })
+    .from(members)
+    .innerJoin(organizations, eq(organizations.id, membership.orgId))
+    .leftJoin(orgModules, sql`${orgModules.record} ->> 'enabled'`)
+    .where(eq(members.id, membership.memberId));
+  if (!rows[0]) {
     return null;
   }
-  const moduleRows = await database.select({ record: orgModules.record }).from(orgModules);
-  const enabledModuleKeys = moduleRows.filter(({ record }) => record.enabled).map(({ record }) => record.moduleKey);
+  const { member, organization } = rows[0];
+  const enabledModuleKeys = rows.flatMap(({ orgModule }) => orgModule?.moduleKey ?? []);
   return {
     member,
     organization,

@@ -2,7 +2,7 @@
 import { and, eq, inArray } from "drizzle-orm";
 
 import type { Adapters } from "../adapters";
-import { collectItemsToDiscard, isTransition } from "./dependencies";
+import { collectItemsToDiscard, collectRecordEdits, isTransition } from "./dependencies";
 import { listUnsentItems, UNSENT_STATUSES } from "./outboxQueries";
 import { deleteItems, requeueItems } from "./outboxWrites";
 import type { Database } from "../database/connection";
@@ -57,7 +57,7 @@ async function amendItem(
 export async function correctRejectedItem(context: CorrectionContext, edit: Edit): Promise<Edit | null> {
   const { database } = context;
   const isUnsentEdit = and(eq(outbox.recordId, edit.recordId), inArray(outbox.status, UNSENT_STATUSES));
-  const [item, ...laterItems] = await database.select().from(outbox).where(isUnsentEdit).orderBy(outbox.position);
+  const item = await database.select().from(outbox).where(isUnsentEdit).orderBy(outbox.position).limit(1).get();
   if (!item?.rejection) {
     return edit;
   }
@@ -78,6 +78,7 @@ export async function correctRejectedItem(context: CorrectionContext, edit: Edit
   }
 
   if (edit.action === "update" && isAmendable(item) && getResourcePath(item) === edit.path) {
+    const [, ...laterItems] = collectRecordEdits(await listUnsentItems(database), item.position);
     const laterUpdates = laterItems.filter(({ action, path }) => action === "update" && path === edit.path);
     return amendItem(context, item, laterUpdates, edit);
   }

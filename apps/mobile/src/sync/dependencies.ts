@@ -1,8 +1,14 @@
 import type { OutboxItem } from "../database/schema";
 
-/** Ids are UUIDs, so their text occurs in a request only where it refers to the record. */
-function refersToRecord(item: OutboxItem, recordId: string): boolean {
-  return item.path.includes(recordId) || JSON.stringify(item.body).includes(recordId);
+/** Collects earlier items, and tells whether a later one is linked to any of them. */
+interface LinkTracker {
+  addItem(item: OutboxItem): void;
+  isLinked(item: OutboxItem): boolean;
+}
+
+/** Ids are UUIDs, so one occurs among these tokens only where the request refers to its record. */
+function listRequestTokens({ path, body }: OutboxItem): string[] {
+  return `${path} ${JSON.stringify(body)}`.split(/[^\w-]+/);
 }
 
 /** Returns true for an action that changes the state of its record, such as completion or archiving. */
@@ -18,25 +24,50 @@ export function listCreatedIds({ action, recordId, localChanges, createdAt }: Ou
   return action === "create" ? [...new Set([recordId, ...creations.map(({ baseRecord }) => baseRecord.id)])] : [];
 }
 
-/** Returns true when `item` must not be sent until the server has stored `earlierItem`. */
-export function dependsOnItem(item: OutboxItem, earlierItem: OutboxItem): boolean {
-  return (
-    item.recordId === earlierItem.recordId ||
-    listCreatedIds(earlierItem).some((createdId) => refersToRecord(item, createdId)) ||
-    // A transition can make its record immutable, so it waits for the record's attachments and surveys.
-    (isTransition(item) && refersToRecord(earlierItem, item.recordId))
-  );
+/** Links an item to those that the server must store before it is sent. A check does not slow down as items are added. */
+export function createDependencyTracker(): LinkTracker {
+  const changedIds = new Set<string>();
+  const createdIds = new Set<string>();
+  const requestTokens = new Set<string>();
+  return {
+    addItem(item) {
+      changedIds.add(item.recordId);
+      listCreatedIds(item).forEach((id) => createdIds.add(id));
+      listRequestTokens(item).forEach((token) => requestTokens.add(token));
+    },
+    isLinked: (item) =>
+      changedIds.has(item.recordId) ||
+      (createdIds.size > 0 && listRequestTokens(item).some((token) => createdIds.has(token))) ||
+      // A transition can make its record immutable, so it waits for the record's attachments and surveys.
+      (isTransition(item) && requestTokens.has(item.recordId)),
+  };
 }
 
-/** Returns the `items` that match `isRoot`, and the later ones that `isLinked` links to them, directly or not. */
+/** Returns true when `item` must not be sent until the server has stored `earlierItem`. */
+export function dependsOnItem(item: OutboxItem, earlierItem: OutboxItem): boolean {
+  const tracker = createDependencyTracker();
+  tracker.addItem(earlierItem);
+  return tracker.isLinked(item);
+}
+
+function createPairwiseTracker(isLinkedTo: (item: OutboxItem, earlierItem: OutboxItem) => boolean): LinkTracker {
+  const earlierItems: OutboxItem[] = [];
+  return {
+    addItem: (item) => earlierItems.push(item),
+    isLinked: (item) => earlierItems.some((earlierItem) => isLinkedTo(item, earlierItem)),
+  };
+}
+
+/** Returns the `items` that match `isRoot`, and the later ones that `tracker` links to them, directly or not. */
 export function collectLinkedItems(
   items: OutboxItem[],
   isRoot: (item: OutboxItem) => boolean,
-  isLinked: (item: OutboxItem, earlierItem: OutboxItem) => boolean = dependsOnItem,
+  tracker: LinkTracker = createDependencyTracker(),
 ): OutboxItem[] {
   const linkedItems: OutboxItem[] = [];
   for (const item of items) {
-    if (isRoot(item) || linkedItems.some((earlierItem) => isLinked(item, earlierItem))) {
+    if (isRoot(item) || tracker.isLinked(item)) {
+      tracker.addItem(item);
       linkedItems.push(item);
     }
   }
@@ -52,7 +83,7 @@ export function collectRecordEdits(items: OutboxItem[], position: number): Outbo
   return collectLinkedItems(
     items,
     (item) => isRejectedAt(item, position),
-    (item, earlierItem) => item.recordId === earlierItem.recordId,
+    createPairwiseTracker((item, earlierItem) => item.recordId === earlierItem.recordId),
   );
 }
 
@@ -61,9 +92,11 @@ export function collectItemsToDiscard(items: OutboxItem[], position: number): Ou
   return collectLinkedItems(
     items,
     (item) => isRejectedAt(item, position),
-    (item, earlierItem) =>
-      (item.recordId === earlierItem.recordId && !isTransition(earlierItem)) ||
-      listCreatedIds(earlierItem).includes(item.recordId) ||
-      (item.action === "create" && dependsOnItem(item, earlierItem)),
+    createPairwiseTracker(
+      (item, earlierItem) =>
+        (item.recordId === earlierItem.recordId && !isTransition(earlierItem)) ||
+        listCreatedIds(earlierItem).includes(item.recordId) ||
+        (item.action === "create" && dependsOnItem(item, earlierItem)),
+    ),
   );
 }

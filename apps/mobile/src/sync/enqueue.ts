@@ -36,7 +36,7 @@ export async function enqueueRequest(
 ): Promise<void> {
   const item = { version: null, ...request, id: adapters.system.generateId(), actionId, createdAt: now.toISOString() };
   await database.insert(outbox).values({ ...item, status: "pending" });
-  await applyLocalChanges(database, item);
+  await applyLocalChanges(database, [item]);
 }
 
 interface CreateOptions<Name extends CollectionName> extends Pick<QueuedRequest, "label" | "path" | "body" | "file"> {

@@ -1,30 +1,62 @@
 // Invariant: a cached record equals the server's copy with the unconfirmed outbox items applied in order.
 // Server copies come from pulls alone, never from the response to a write, which can be an old one replayed.
 import type { BaseRecord, CollectionName } from "@ottempera/domain";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import { collectLinkedItems, isTransition, listCreatedIds } from "./dependencies";
 import { listOutboxItems } from "./outboxQueries";
-import { deleteRecords, findCachedRecord, putRecords } from "../database/cache";
+import { deleteRecords, findCachedRecord, getCacheTable, putRecords, readCachedRecords } from "../database/cache";
 import type { Database } from "../database/connection";
-import { serverCopies, type OutboxItem, type Rejection } from "../database/schema";
+import { serverCopies, type LocalChange, type OutboxItem, type Rejection } from "../database/schema";
 
 const ACCESS_REJECTION_CODES: Rejection["code"][] = ["forbidden", "module_disabled", "not_found"];
 
-export async function applyLocalChanges(
-  database: Database,
-  item: Pick<OutboxItem, "localChanges" | "recordId" | "version">,
-): Promise<void> {
-  for (const { collection, baseRecord, changedFields } of item.localChanges) {
-    const cachedRecord = await findCachedRecord(database, collection, baseRecord.id);
-    await database
-      .insert(serverCopies)
-      .values({ collection, recordId: baseRecord.id, record: cachedRecord })
-      .onConflictDoNothing();
-    const record = { ...(cachedRecord ?? baseRecord), ...changedFields };
-    // The change hides newer values of its fields, so a further edit must conflict with them as this one does.
-    const version = item.version !== null && record.id === item.recordId ? item.version : record.version;
-    await putRecords(database, collection, [{ ...record, version }]);
+type ItemChanges = Pick<OutboxItem, "localChanges" | "recordId" | "version">;
+
+function groupByCollection<Entry extends { collection: CollectionName }>(
+  entries: Entry[],
+): [CollectionName, Entry[]][] {
+  const collections = new Set(entries.map((entry) => entry.collection));
+  return [...collections].map((collection) => [collection, entries.filter((entry) => entry.collection === collection)]);
+}
+
+/** An edit hides newer values of its fields, so it also keeps its version: a further edit must conflict as it does. */
+function listVersionedChanges({ localChanges, recordId, version }: ItemChanges): LocalChange[] {
+  return localChanges.map((change) =>
+    version !== null && change.baseRecord.id === recordId
+      ? { ...change, changedFields: { ...change.changedFields, version } }
+      : change,
+  );
+}
+
+/** Takes three statements for each collection, whatever the number of `items`. */
+export async function applyLocalChanges(database: Database, items: ItemChanges[]): Promise<void> {
+  for (const [collection, changes] of groupByCollection(items.flatMap(listVersionedChanges))) {
+    const ids = [...new Set(changes.map((change) => change.baseRecord.id))];
+    await database.run(sql`
+      insert or ignore into ${serverCopies} (collection, record_id, record)
+      select ${collection}, value, cached.record
+      from json_each(${JSON.stringify(ids)}) left join ${getCacheTable(collection)} cached on cached.id = value`);
+    const recordById = await readCachedRecords(database, collection, ids);
+    for (const { baseRecord, changedFields } of changes) {
+      recordById.set(baseRecord.id, { ...(recordById.get(baseRecord.id) ?? baseRecord), ...changedFields });
+    }
+    await putRecords(database, collection, [...recordById.values()]);
+  }
+}
+
+async function restoreServerCopies(database: Database): Promise<void> {
+  for (const [collection, copies] of groupByCollection(await database.delete(serverCopies).returning())) {
+    await putRecords(
+      database,
+      collection,
+      copies.flatMap(({ record }) => record ?? []),
+    );
+    await deleteRecords(
+      database,
+      collection,
+      copies.filter(({ record }) => record === null).map(({ recordId }) => recordId),
+    );
   }
 }
 
@@ -61,11 +93,7 @@ async function listDisplayedItems(database: Database): Promise<OutboxItem[]> {
 
 /** Restores the server's copies, runs `changeState`, and applies the items that are then unconfirmed. */
 export async function rebaseLocalChanges(database: Database, changeState: () => Promise<unknown>): Promise<void> {
-  for (const { collection, recordId, record } of await database.delete(serverCopies).returning()) {
-    await (record ? putRecords(database, collection, [record]) : deleteRecords(database, collection, [recordId]));
-  }
+  await restoreServerCopies(database);
   await changeState();
-  for (const item of await listDisplayedItems(database)) {
-    await applyLocalChanges(database, item);
-  }
+  await applyLocalChanges(database, await listDisplayedItems(database));
 }

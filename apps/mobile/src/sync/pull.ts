@@ -8,6 +8,9 @@ import { deleteRecords, getCacheTable, putRecords } from "../database/cache";
 import type { Database } from "../database/connection";
 import { outbox } from "../database/schema";
 
+/** A commit rewrites most pages of every index on random ids. No screen waits for the database in a first sync. */
+const FIRST_SYNC_PAGES_PER_COMMIT = 8;
+
 const isSent = eq(outbox.status, "sent");
 
 async function deleteEarlierGenerations(database: Database, generation: number): Promise<void> {
@@ -16,8 +19,13 @@ async function deleteEarlierGenerations(database: Database, generation: number):
   }
 }
 
-/** The page and its cursor commit together, so an interrupted pull resumes. A reset removes nothing before its last page. */
-async function applyPage(database: Database, page: SyncResponse, previousState: PullState, now: Date): Promise<void> {
+/** Returns the state after `page`. A reset removes nothing before its last page. */
+async function applyPage(
+  database: Database,
+  page: SyncResponse,
+  previousState: PullState,
+  now: Date,
+): Promise<PullState> {
   const generation = page.resetReason ? previousState.generation + 1 : previousState.generation;
   const isResetting = previousState.isResetting || page.resetReason !== null;
   for (const collection of COLLECTION_NAMES) {
@@ -32,14 +40,14 @@ async function applyPage(database: Database, page: SyncResponse, previousState: 
     // Push and pull never overlap, so the feed has now delivered the result of every sent item.
     await database.update(outbox).set({ status: "confirmed" }).where(isSent);
   }
-  await pullStateSetting.write(database, {
+  return {
     cursor: page.cursor,
     collectionNames: COLLECTION_NAMES,
     generation,
     isResetting: isResetting && page.hasMore,
     isRestoreUnchecked: previousState.isRestoreUnchecked || page.resetReason === "database_restored",
     lastSyncedAt: page.hasMore ? previousState.lastSyncedAt : now.toISOString(),
-  });
+  };
 }
 
 /** After an app update that adds a collection, the feed starts again: the cursor is past that collection's records. */
@@ -51,30 +59,49 @@ async function readPullState(database: Database): Promise<PullState> {
     : { ...state, cursor: null, generation: state.generation + 1, isResetting: true, isRestoreUnchecked: true };
 }
 
-/** Returns true when the feed has more pages. */
-async function pullPage(account: Account): Promise<boolean> {
-  const state = await readPullState(account.database);
-  const page = await account.api.sendRequest<SyncResponse>({
-    method: "GET",
-    path: "/sync",
-    query: { cursor: state.cursor },
-  });
+async function storePages(account: Account, pages: SyncResponse[], state: PullState): Promise<void> {
   const now = account.adapters.system.getCurrentTime();
-  if (page.cursor === state.cursor && (await account.database.$count(outbox, isSent)) === 0) {
+  if (pages.at(-1)?.cursor === state.cursor && (await account.database.$count(outbox, isSent)) === 0) {
     // Nothing is new, so the screens need not query again.
     await pullStateSetting.write(account.database, { ...state, lastSyncedAt: now.toISOString() });
-  } else {
-    await commitAccountChange(account, (database) =>
-      rebaseLocalChanges(database, () => applyPage(database, page, state, now)),
-    );
+    return;
   }
-  account.store.setState({ syncProgress: page.progress });
-  return page.hasMore;
+  await commitAccountChange(account, (database) =>
+    rebaseLocalChanges(database, async () => {
+      let nextState = state;
+      for (const page of pages) {
+        nextState = await applyPage(database, page, nextState, now);
+      }
+      await pullStateSetting.write(database, nextState);
+    }),
+  );
+}
+
+/** Pages commit with their cursor, so an interrupted pull resumes. Returns true when the feed has more pages. */
+async function pullPages(account: Account): Promise<boolean> {
+  const state = await readPullState(account.database);
+  const maxPageCount = state.lastSyncedAt === null ? FIRST_SYNC_PAGES_PER_COMMIT : 1;
+  const pages: SyncResponse[] = [];
+  let hasMore = true;
+  try {
+    while (hasMore && pages.length < maxPageCount) {
+      const query = { cursor: pages.at(-1)?.cursor ?? state.cursor };
+      const page = await account.api.sendRequest<SyncResponse>({ method: "GET", path: "/sync", query });
+      pages.push(page);
+      hasMore = page.hasMore;
+      account.store.setState({ syncProgress: page.progress });
+    }
+  } finally {
+    if (pages.length > 0) {
+      await storePages(account, pages, state);
+    }
+  }
+  return hasMore;
 }
 
 export async function pullChanges(account: Account): Promise<void> {
   let hasMore = true;
   while (hasMore) {
-    hasMore = await pullPage(account);
+    hasMore = await pullPages(account);
   }
 }

@@ -1,7 +1,7 @@
 import { and, eq, gt } from "drizzle-orm";
 
 import { commitAccountChange, type Account } from "./account";
-import { dependsOnItem } from "./dependencies";
+import { createDependencyTracker } from "./dependencies";
 import { rebaseLocalChanges } from "./localChanges";
 import { findNextUnsentItem } from "./outboxQueries";
 import { isRejection } from "../api/errors";
@@ -17,12 +17,18 @@ function buildRequest({ adapters }: Account, { id, method, path, body, file, ver
   return method === "DELETE" ? { ...request, query: fields } : { ...request, body: fields };
 }
 
-async function markRejected(account: Account, item: OutboxItem, rejection: Rejection): Promise<void> {
-  const changes = { status: "rejected", rejection } as const;
+async function markRejected(account: Account, items: OutboxItem[]): Promise<void> {
+  if (items.length === 0) {
+    return;
+  }
   await commitAccountChange(account, (database) =>
-    rebaseLocalChanges(database, () => database.update(outbox).set(changes).where(eq(outbox.position, item.position))),
+    rebaseLocalChanges(database, async () => {
+      for (const { position, status, rejection } of items) {
+        await database.update(outbox).set({ status, rejection }).where(eq(outbox.position, position));
+      }
+    }),
   );
-  account.store.setState({ lastRejectedItem: { ...item, ...changes } });
+  items.forEach((lastRejectedItem) => account.store.setState({ lastRejectedItem }));
 }
 
 function markSent(account: Account, item: OutboxItem, savedVersion: number | undefined): Promise<void> {
@@ -43,11 +49,10 @@ function markSent(account: Account, item: OutboxItem, savedVersion: number | und
   });
 }
 
-/** Returns true when the server stored `item` and false when it needs attention. Throws when it must be retried. */
-async function sendItem(account: Account, item: OutboxItem): Promise<boolean> {
+/** Returns why `item` needs attention, or null when the server stored it. Throws when it must be retried. */
+async function sendItem(account: Account, item: OutboxItem): Promise<Rejection | null> {
   if (item.file && account.adapters.files.getSize(item.file.relativeName) === null) {
-    await markRejected(account, item, { code: "file_missing" });
-    return false;
+    return { code: "file_missing" };
   }
   await account.database
     .update(outbox)
@@ -56,27 +61,35 @@ async function sendItem(account: Account, item: OutboxItem): Promise<boolean> {
   try {
     const response = await account.api.sendRequest<{ version?: number }>(buildRequest(account, item));
     await markSent(account, item, response.version);
-    return true;
+    return null;
   } catch (error) {
     if (!isRejection(error)) {
       throw error;
     }
-    await markRejected(account, item, { code: error.code, details: error.details, serverRecord: error.serverRecord });
-    return false;
+    return { code: error.code, details: error.details, serverRecord: error.serverRecord };
   }
 }
 
 /** Sends the pending items in order. A rejected item holds only the items that depend on it. */
 export async function pushOutbox(account: Account): Promise<void> {
-  const heldItems: OutboxItem[] = [];
-  // Each item is read when its turn comes, because the previous response or the user may have changed it.
-  let item = await findNextUnsentItem(account.database, 0);
-  while (item) {
-    const currentItem = item;
-    const isHeld = item.status === "rejected" || heldItems.some((heldItem) => dependsOnItem(currentItem, heldItem));
-    if (isHeld || !(await sendItem(account, item))) {
-      heldItems.push(item);
+  const heldItems = createDependencyTracker();
+  const rejectedItems: OutboxItem[] = [];
+  try {
+    // Each item is read when its turn comes, because the previous response or the user may have changed it.
+    let item = await findNextUnsentItem(account.database, 0);
+    while (item) {
+      const isHeld = item.status === "rejected" || heldItems.isLinked(item);
+      const rejection = isHeld ? null : await sendItem(account, item);
+      if (rejection) {
+        rejectedItems.push({ ...item, status: "rejected", rejection });
+      }
+      if (isHeld || rejection) {
+        heldItems.addItem(item);
+      }
+      item = await findNextUnsentItem(account.database, item.position);
     }
-    item = await findNextUnsentItem(account.database, item.position);
+  } finally {
+    // This applies the whole outbox again, so it runs once. After a crash the items are still pending and are resent.
+    await markRejected(account, rejectedItems);
   }
 }

@@ -5,7 +5,7 @@ import { commitAccountChange, type Account } from "./account";
 import { rebaseLocalChanges } from "./localChanges";
 import { listOutboxItems } from "./outboxQueries";
 import { pullStateSetting } from "./pullState";
-import { isInList } from "../database/cache";
+import { isInList } from "../database/conditions";
 import { outbox } from "../database/schema";
 
 async function fetchMissingItemIds({ api, database }: Account): Promise<string[]> {

@@ -1,4 +1,5 @@
 import type { ApiError, AuditAction, BaseRecord, CollectionName } from "@ottempera/domain";
+import { sql } from "drizzle-orm";
 import { index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import type { StoredFile } from "../../adapters/files";
@@ -48,7 +49,14 @@ export const outbox = sqliteTable(
     createdAt: text().notNull(),
     sentAt: text(),
   },
-  (table) => [index("outbox_status").on(table.status), index("outbox_record").on(table.recordId)],
+  (table) => [
+    index("outbox_status").on(table.status),
+    index("outbox_sent_at").on(table.status, table.sentAt, table.actionId),
+    index("outbox_record").on(table.recordId),
+    index("outbox_file")
+      .on(table.file)
+      .where(sql`file is not null`),
+  ],
 );
 
 export type OutboxItem = typeof outbox.$inferSelect;

@@ -17,7 +17,7 @@ import { activities } from "../../database/schema";
 import { listAttachments } from "../attachments";
 import type { QueryContext } from "../context";
 import { findRecord, getRecord, listRecords } from "../records";
-import { needsReassignment, type ActivitySummary } from "./list";
+import { listSiteUnits, needsReassignment, type ActivitySummary } from "./list";
 import { listCachedRoundEntries } from "../rounds/entries";
 
 export interface ActivityDetail extends ActivitySummary {
@@ -56,8 +56,7 @@ async function findNextOccurrence(
   return schedule && { id: null, dueDate: schedule.dueDate };
 }
 
-export async function getActivityDetail(context: QueryContext, activityId: string): Promise<ActivityDetail> {
-  const activity = await getRecord(context, "activities", activityId);
+export async function buildActivityDetail(context: QueryContext, activity: Activity): Promise<ActivityDetail> {
   const summary = {
     activity,
     assignee: await findRecord(context, "members", activity.assigneeId),
@@ -66,7 +65,7 @@ export async function getActivityDetail(context: QueryContext, activityId: strin
   const isFinished = isActivityFinished(activity);
   return {
     ...summary,
-    needsReassignment: needsReassignment(summary, await listRecords(context, "units")),
+    needsReassignment: needsReassignment(summary, await listSiteUnits(context, [summary])),
     process: await getRecord(context, "processes", activity.processId),
     asset: await findRecord(context, "assets", activity.assetId),
     completer: await findRecord(context, "members", activity.completedBy),
@@ -74,4 +73,8 @@ export async function getActivityDetail(context: QueryContext, activityId: strin
     completionBlockers: isFinished ? [] : await listActivityBlockers(context, activity),
     nextOccurrence: isFinished ? await findNextOccurrence(context, activity) : null,
   };
+}
+
+export async function getActivityDetail(context: QueryContext, activityId: string): Promise<ActivityDetail> {
+  return buildActivityDetail(context, await getRecord(context, "activities", activityId));
 }

@@ -9,16 +9,17 @@ import {
 } from "@ottempera/domain";
 import { and, asc, between, desc, eq, inArray, lt, sql, type SQL } from "drizzle-orm";
 
-import { matchOptional } from "../../database/cache";
-import { activities, members, processes, sites } from "../../database/schema";
-import { matchSearch } from "../../database/search";
+import { excludeIndexes, isInList, matchCommonValue, matchOptional } from "../../database/conditions";
+import { activities, currentActivityCounts, members, processes, sites } from "../../database/schema";
+import { matchIndexedSearch } from "../../database/search";
 import type { PageRange, QueryContext } from "../context";
-import { listRecords } from "../records";
+import { matchPermission } from "../members/conditions";
+import { listUnitsWithAncestors } from "../records";
 
 const DUE_SOON_DAYS = 7;
 
 export const ACTIVITY_VIEWS = ["unfinished", "overdue", "due_soon", "reassign_needed", "done", "cancelled"] as const;
-export type ActivityView = (typeof ACTIVITY_VIEWS)[number];
+type ActivityView = (typeof ACTIVITY_VIEWS)[number];
 
 export interface ActivityFilter {
   view?: ActivityView;
@@ -44,26 +45,43 @@ export function needsReassignment(
   return !isActivityFinished(activity) && assignee !== null && findAssignmentError(assignee, site, units) !== null;
 }
 
+/** Returns the units that the assignment rule reads for the sites of `rows`. */
+export function listSiteUnits(context: QueryContext, rows: { site: Site | null }[]): Promise<OrgUnit[]> {
+  return listUnitsWithAncestors(
+    context,
+    rows.flatMap(({ site }) => site?.unitId ?? []),
+  );
+}
+
 /** Applies the assignment rule once for each distinct pair of assignee and site. */
-async function matchInvalidAssignments(context: QueryContext): Promise<SQL> {
-  const units = await listRecords(context, "units");
-  const assignmentKey = sql<string>`${activities.assigneeId} || coalesce(${activities.siteId}, '')`;
+async function matchInvalidAssignments(context: QueryContext): Promise<SQL | undefined> {
+  const { assigneeId, siteId, isCurrent } = currentActivityCounts;
+  // Most pairs are valid whatever the unit tree, and need not be read.
+  const isPlainlyValid = sql`${matchPermission("activities.perform")}
+    and (${matchPermission("records.readAll")} or ${sites.unitId} is ${members.unitId})`;
   const assignments = await context.database
-    .select({ key: assignmentKey, assignee: members.record, site: sites.record })
-    .from(activities)
-    .innerJoin(members, eq(members.id, activities.assigneeId))
-    .leftJoin(sites, eq(sites.id, activities.siteId))
-    .where(eq(activities.isFinished, false))
-    .groupBy(activities.assigneeId, activities.siteId);
+    .select({ siteId, assignee: members.record, site: sites.record })
+    .from(currentActivityCounts)
+    .innerJoin(members, eq(members.id, assigneeId))
+    .leftJoin(sites, eq(sites.id, siteId))
+    .where(and(eq(isCurrent, true), sql`not (${isPlainlyValid})`))
+    .groupBy(assigneeId, siteId);
+  const units = await listSiteUnits(context, assignments);
   const invalidAssignments = assignments.filter(({ assignee, site }) => findAssignmentError(assignee, site, units));
-  return inArray(
-    assignmentKey,
-    invalidAssignments.map(({ key }) => key),
+  return and(
+    isInList(
+      activities.assigneeId,
+      invalidAssignments.map(({ assignee }) => assignee.id),
+    ),
+    isInList(
+      sql`${activities.assigneeId} || coalesce(${activities.siteId}, '')`,
+      invalidAssignments.map((assignment) => `${assignment.assignee.id}${assignment.siteId ?? ""}`),
+    ),
   );
 }
 
 async function matchView(context: QueryContext, view: ActivityView): Promise<SQL | undefined> {
-  const isUnfinished = eq(activities.isFinished, false);
+  const isUnfinished = matchCommonValue(activities.isFinished, false);
   switch (view) {
     case "unfinished":
       return isUnfinished;
@@ -78,7 +96,7 @@ async function matchView(context: QueryContext, view: ActivityView): Promise<SQL
       return and(isUnfinished, await matchInvalidAssignments(context));
     case "done":
     case "cancelled":
-      return and(eq(activities.isFinished, true), eq(activities.status, view));
+      return and(matchCommonValue(activities.isFinished, true), eq(activities.status, view));
   }
 }
 
@@ -90,12 +108,12 @@ async function matchFilter(context: QueryContext, filter: ActivityFilter): Promi
     .where(matchOptional(processes.moduleKey, filter.moduleKey));
   return and(
     await matchView(context, filter.view ?? "unfinished"),
-    matchSearch(activities, filter.search),
+    await matchIndexedSearch(context.database, activities, filter.search),
     matchOptional(activities.assigneeId, filter.assigneeId),
     matchOptional(activities.processId, filter.processId),
     matchOptional(activities.siteId, filter.siteId),
     matchOptional(activities.assetId, filter.assetId),
-    filter.moduleKey === undefined ? undefined : inArray(activities.processId, moduleProcessIds),
+    filter.moduleKey === undefined ? undefined : inArray(excludeIndexes(activities.processId), moduleProcessIds),
   );
 }
 
@@ -116,9 +134,9 @@ export async function listActivities(
     .leftJoin(members, eq(members.id, activities.assigneeId))
     .leftJoin(sites, eq(sites.id, activities.siteId))
     .where(await matchFilter(context, filter))
-    .orderBy(applyDirection(activities.dueDate), applyDirection(sql`${activities}.rowid`))
+    .orderBy(applyDirection(activities.dueDate), applyDirection(activities.rowId))
     .limit(limit)
     .offset(offset);
-  const units = await listRecords(context, "units");
+  const units = await listSiteUnits(context, rows);
   return rows.map((row) => ({ ...row, needsReassignment: needsReassignment(row, units) }));
 }

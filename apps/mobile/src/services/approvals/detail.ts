@@ -1,5 +1,6 @@
 import {
   canDecideRequest,
+  canReassignRequest,
   findRequestLimitError,
   findSegregationError,
   listEligibleApprovers,
@@ -9,14 +10,14 @@ import {
   type Member,
 } from "@ottempera/domain";
 
-import { isInList } from "../../database/cache";
+import { isInList } from "../../database/conditions";
 import { attachments } from "../../database/schema";
 import type { QueryContext } from "../context";
 import { getRecord, listRecords } from "../records";
 import { summarizeApproval, type ApprovalSummary } from "./list";
 import {
   createApprovalStateReader,
-  getNameById,
+  getParticipantNames,
   listCurrentRequests,
   listProcessRequests,
   type NameById,
@@ -32,6 +33,7 @@ export interface ApprovalDetail extends ApprovalSummary {
   attachments: Attachment[];
   nameById: NameById;
   canDecide: boolean;
+  canReassign: boolean;
   /** Why the member cannot decide the pending request, when segregation of duties is the cause. */
   segregationError: ApiError | null;
   limitError: ApiError | null;
@@ -40,9 +42,10 @@ export interface ApprovalDetail extends ApprovalSummary {
 }
 
 export async function getApprovalDetail(context: QueryContext, requestId: string): Promise<ApprovalDetail> {
-  const readState = await createApprovalStateReader(context);
-  const state = await readState(await getRecord(context, "approvalRequests", requestId));
-  const { request, requests, process } = state;
+  const request = await getRecord(context, "approvalRequests", requestId);
+  const readState = await createApprovalStateReader(context, [request]);
+  const state = readState(request, await getRecord(context, "processes", request.processId));
+  const { requests, process } = state;
   const isPending = request.status === "pending";
   const canDecide = canDecideRequest(state, context.member);
   const processRequests = await listProcessRequests(context, process.id);
@@ -54,8 +57,9 @@ export async function getApprovalDetail(context: QueryContext, requestId: string
     processRequests,
     isCurrentSubmission: listCurrentRequests(process, processRequests).some(({ id }) => id === request.id),
     attachments: files.filter((file) => file.ownerId !== process.id || file.createdAt <= request.createdAt),
-    nameById: getNameById(state.members),
+    nameById: await getParticipantNames(context, process, processRequests),
     canDecide,
+    canReassign: canReassignRequest(state, context.member),
     segregationError: isPending ? findSegregationError(state, context.member) : null,
     limitError: isPending ? findRequestLimitError(state, canDecide ? context.member.id : null) : null,
     replacementApprovers: listEligibleApprovers(state, request).filter(({ id }) => id !== request.approverId),

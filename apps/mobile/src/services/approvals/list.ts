@@ -8,7 +8,7 @@ import {
 } from "@ottempera/domain";
 import { and, asc, desc, eq, sql, type SQL } from "drizzle-orm";
 
-import { isInList } from "../../database/cache";
+import { isInList } from "../../database/conditions";
 import { approvalRequests, processes } from "../../database/schema";
 import { matchSearch } from "../../database/search";
 import type { PageRange, QueryContext } from "../context";
@@ -31,7 +31,7 @@ const WHOLE_LIST: PageRange = { offset: 0, limit: -1 };
 const isLastOfSubmission = sql`${approvalRequests.id} = (
   select other.id from ${approvalRequests} other
   where other.process_id = ${approvalRequests.processId}
-    and other.record ->> 'submissionId' = ${approvalRequests.record} ->> 'submissionId'
+    and other.submission_id = ${approvalRequests.submissionId}
   order by other.status = 'approved', other.created_at desc
   limit 1
 )`;
@@ -54,15 +54,21 @@ async function selectStates(
   { offset, limit }: PageRange,
 ): Promise<ApprovalState[]> {
   const rows = await context.database
-    .select({ request: approvalRequests.record })
+    .select({ request: approvalRequests.record, process: processes.record })
     .from(approvalRequests)
     .innerJoin(processes, eq(processes.id, approvalRequests.processId))
     .where(condition)
     .orderBy(order, approvalRequests.id)
     .limit(limit)
     .offset(offset);
-  const readState = await createApprovalStateReader(context);
-  return Promise.all(rows.map(({ request }) => readState(request)));
+  if (rows.length === 0) {
+    return [];
+  }
+  const readState = await createApprovalStateReader(
+    context,
+    rows.map(({ request }) => request),
+  );
+  return rows.map(({ request, process }) => readState(request, process));
 }
 
 function selectPendingStates(context: QueryContext, condition: SQL | undefined): Promise<ApprovalState[]> {

@@ -1,42 +1,66 @@
 import type { ApprovalRequest, ApprovalState, Member, Process } from "@ottempera/domain";
-import { eq } from "drizzle-orm";
+import { or, sql } from "drizzle-orm";
 
-import { approvalRequests } from "../../database/schema";
+import { isInList } from "../../database/conditions";
+import { approvalRequests, members } from "../../database/schema";
 import type { QueryContext } from "../context";
-import { getRecord, listRecords } from "../records";
+import { matchPermission } from "../members/conditions";
+import { listRecords } from "../records";
 
 export type NameById = Record<string, string>;
 
-export function getNameById(members: Member[]): NameById {
-  return Object.fromEntries(members.map(({ id, displayName }) => [id, displayName]));
+export function getNameById(namedMembers: Member[]): NameById {
+  return Object.fromEntries(namedMembers.map(({ id, displayName }) => [id, displayName]));
 }
 
-/** Returns the requests of every submission of the process, oldest first; a pending one is always last. */
-export async function listProcessRequests(context: QueryContext, processId: string): Promise<ApprovalRequest[]> {
-  const requests = await listRecords(context, "approvalRequests", eq(approvalRequests.processId, processId));
+function listParticipantIds(requests: ApprovalRequest[]): (string | null)[] {
+  return requests.flatMap(({ requesterId, approverId, decidedBy }) => [requesterId, approverId, decidedBy]);
+}
+
+/** Returns the names of the members that the steps of `process` and its `requests` refer to. */
+export async function getParticipantNames(
+  context: QueryContext,
+  process: Process,
+  requests: ApprovalRequest[],
+): Promise<NameById> {
+  const memberIds = [...process.steps.map(({ approverId }) => approverId), ...listParticipantIds(requests)];
+  return getNameById(await listRecords(context, "members", isInList(members.id, memberIds)));
+}
+
+/** Returns the requests of every submission of the processes, oldest first; a pending one is always last. */
+export async function listProcessRequests(context: QueryContext, ...processIds: string[]): Promise<ApprovalRequest[]> {
+  const requests = await listRecords(context, "approvalRequests", isInList(approvalRequests.processId, processIds));
   return requests.sort((first, second) => Number(first.status === "pending") - Number(second.status === "pending"));
 }
 
-/** Reads the organization once, and returns the function that gives the state of a request. */
+/**
+ * Reads what `requests` need at once, and returns the function that gives the state of one of them. Its `members` are
+ * the participants and whoever can decide.
+ */
 export async function createApprovalStateReader(
   context: QueryContext,
-): Promise<(request: ApprovalRequest) => Promise<ApprovalState>> {
+  requests: ApprovalRequest[],
+): Promise<(request: ApprovalRequest, process: Process) => ApprovalState> {
+  const memberIds = listParticipantIds(requests);
+  const processRequests = await listProcessRequests(context, ...requests.map(({ processId }) => processId));
   const organizationState = {
-    members: await listRecords(context, "members"),
-    units: await listRecords(context, "units"),
+    members: await listRecords(
+      context,
+      "members",
+      or(isInList(members.id, memberIds), matchPermission("approvals.decide")),
+    ),
+    // Only the routing of a new request reads the units.
+    units: [],
     delegations: await listRecords(context, "delegations"),
     today: context.today,
   };
-  return async (request) => {
-    const processRequests = await listProcessRequests(context, request.processId);
-    return {
-      ...organizationState,
-      request,
-      requesterId: request.requesterId,
-      process: await getRecord(context, "processes", request.processId),
-      requests: processRequests.filter(({ submissionId }) => submissionId === request.submissionId),
-    };
-  };
+  return (request, process) => ({
+    ...organizationState,
+    request,
+    requesterId: request.requesterId,
+    process,
+    requests: processRequests.filter(({ submissionId }) => submissionId === request.submissionId),
+  });
 }
 
 /** Returns the requests of the submission that is pending or that made `process` active; otherwise none. */

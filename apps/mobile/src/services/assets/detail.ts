@@ -1,7 +1,7 @@
 import type { Activity, Attachment, Survey } from "@ottempera/domain";
 import { and, eq } from "drizzle-orm";
 
-import { isInList } from "../../database/cache";
+import { isInList } from "../../database/conditions";
 import { activities, attachments, surveys } from "../../database/schema";
 import type { QueryContext } from "../context";
 import { findRecord, getRecord, listRecords } from "../records";

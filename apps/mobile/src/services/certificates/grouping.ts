@@ -1,7 +1,7 @@
 import { CERTIFICATE_STATUSES, getSubjectKey, type CertificateStatus } from "@ottempera/domain";
 
 import type { CertificateSummary } from "./series";
-import { normalizeSearchText } from "../../database/search";
+import { listSearchWords, normalizeSearchText } from "../../database/search";
 
 export interface CertificateListFilter {
   search?: string;
@@ -20,7 +20,7 @@ function getUrgencySortKey({ status, certificate, subjectName }: CertificateSumm
 
 /** Groups the certificates that match `filter` by subject. Groups and their certificates come most urgent first. */
 export function groupCertificates(summaries: CertificateSummary[], filter: CertificateListFilter): CertificateGroup[] {
-  const searchWords = normalizeSearchText(filter.search ?? "").split(/\s+/);
+  const searchWords = listSearchWords(filter.search);
   const rows = summaries
     .filter(({ status }) => filter.status === undefined || status === filter.status)
     .filter(({ subjectName }) => searchWords.every((word) => normalizeSearchText(subjectName).includes(word)))

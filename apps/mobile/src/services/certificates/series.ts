@@ -15,12 +15,11 @@ import {
 } from "@ottempera/domain";
 import { and, eq, inArray, sql } from "drizzle-orm";
 
-import { matchOptional } from "../../database/cache";
+import { matchOptional } from "../../database/conditions";
 import { activities, processes, sites } from "../../database/schema";
 import type { Profile } from "../../stores/accountStore";
 import { fetchAttachments, listAttachments } from "../attachments";
 import type { QueryContext, ServerContext } from "../context";
-import { isCurrentOccurrence } from "../obligations/state";
 import { findRecord } from "../records";
 
 const HISTORY_PAGE_SIZE = 200;
@@ -66,7 +65,7 @@ export async function listCertificateSeries(
       activity: activities.record,
       obligationKey: processes.obligationKey,
       siteName: sql<string | null>`${sites.record} ->> 'name'`,
-      isCurrent: sql<number>`${isCurrentOccurrence} and ${processes.archivedAt} is null`,
+      isCurrent: sql<number>`${activities.isCurrent} and ${processes.archivedAt} is null`,
     })
     .from(processes)
     .innerJoin(activities, eq(activities.processId, processes.id))

@@ -1,6 +1,6 @@
 import {
+  canSignIn,
   findVersionInForce,
-  hasPermission,
   UNSCHEDULED_REVIEW_KEY,
   type Activity,
   type RiskMapEntry,
@@ -10,9 +10,10 @@ import { eq } from "drizzle-orm";
 import { getModelVersionDetail, listModelVersions, type ModelVersionDetail } from "./model";
 import { countProtocolProcesses, type ProtocolCounts } from "./processes";
 import { getRiskMap } from "./riskMap";
-import { processes } from "../../database/schema";
+import { members, processes } from "../../database/schema";
 import { listActivities } from "../activities/list";
 import type { QueryContext } from "../context";
+import { matchPermission } from "../members/conditions";
 import { countNonConformities } from "../nonConformities/list";
 import { listRecords } from "../records";
 
@@ -36,16 +37,15 @@ async function findOpenReview(context: QueryContext): Promise<Activity | null> {
 
 export async function getControlsOverview(context: QueryContext): Promise<ControlsOverview> {
   const modelVersion = findVersionInForce(await listModelVersions(context), context.today);
-  const activeMembers = (await listRecords(context, "members")).filter((member) => member.active);
+  const deciders = await listRecords(context, "members", matchPermission("approvals.decide"));
+  const auditors = await listRecords(context, "members", eq(members.role, "auditor"));
   return {
     model: modelVersion && (await getModelVersionDetail(context, modelVersion.id)),
     openReview: await findOpenReview(context),
     riskMap: await getRiskMap(context),
     protocols: await countProtocolProcesses(context),
-    spendingMemberCount: activeMembers.filter(
-      ({ role, approvalLimitCents }) => approvalLimitCents > 0 && hasPermission(role, "approvals.decide"),
-    ).length,
+    spendingMemberCount: deciders.filter(({ approvalLimitCents }) => approvalLimitCents > 0).length,
     openViolationCount: await countNonConformities(context, { isModelViolation: true }),
-    hasAuditor: activeMembers.some(({ role, hasPassword }) => role === "auditor" && hasPassword),
+    hasAuditor: auditors.some(canSignIn),
   };
 }

@@ -9,7 +9,7 @@ import type { ProcessSummary } from "../processes/list";
 const requiresProtocol = and(
   isNull(processes.archivedAt),
   ne(processes.type, "legal_obligation"),
-  sql`json_array_length(${processes.record}, '$.offenseKeys') > 0`,
+  sql`json_array_length(${processes.offenseKeys}) > 0`,
 );
 
 function listSummaries(
@@ -35,8 +35,8 @@ export function listOffenseProcesses(
   offenseKey: string,
   range: PageRange,
 ): Promise<ProcessSummary[]> {
-  const isLinked = sql`${offenseKey} in (select value from json_each(${processes.record}, '$.offenseKeys'))`;
-  const riskRank = sql`case ${processes.record} ->> 'riskLevel' when 'high' then 0 when 'medium' then 1 else 2 end`;
+  const isLinked = sql`${offenseKey} in (select value from json_each(${processes.offenseKeys}))`;
+  const riskRank = sql`case ${processes.riskLevel} when 'high' then 0 when 'medium' then 1 else 2 end`;
   return listSummaries(context, and(isNull(processes.archivedAt), isLinked), riskRank, range);
 }
 

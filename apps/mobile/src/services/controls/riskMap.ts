@@ -17,11 +17,11 @@ import { listRecords } from "../records";
 
 export async function getRiskMap(context: QueryContext): Promise<RiskMapEntry[]> {
   const offenseKey = sql<string>`offense.value`;
-  const riskLevel = sql<RiskLevel>`${processes.record} ->> 'riskLevel'`;
+  const riskLevel = sql<RiskLevel>`${processes.riskLevel}`;
   const processCounts = await context.database
     .select({ offenseKey, riskLevel, processCount: countDistinct(processes.id) })
     .from(processes)
-    .crossJoin(sql`json_each(${processes.record}, '$.offenseKeys') as offense`)
+    .crossJoin(sql`json_each(${processes.offenseKeys}) as offense`)
     .where(isNull(processes.archivedAt))
     .groupBy(offenseKey, riskLevel);
   return buildRiskMap(OFFENSE_FAMILIES, processCounts, await listRecords(context, "offenseExclusions"));

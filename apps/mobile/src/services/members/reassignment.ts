@@ -1,9 +1,10 @@
-import { findOwnerError, type Member, type Successors } from "@ottempera/domain";
-import { and, eq, isNull } from "drizzle-orm";
+import { ApiError, findOwnerError, type Member, type Successors } from "@ottempera/domain";
+import { and, eq, isNull, type SQL } from "drizzle-orm";
 
-import { activities, approvalRequests, nonConformities, processes } from "../../database/schema";
+import { activities, approvalRequests, members, nonConformities, processes } from "../../database/schema";
 import type { QueryContext, ServerContext } from "../context";
-import { getRecord, listRecords } from "../records";
+import { getRecord } from "../records";
+import { cannotHoldWork } from "./conditions";
 
 export interface WorkCounts {
   activityCount: number;
@@ -12,26 +13,39 @@ export interface WorkCounts {
   requestCount: number;
 }
 
-export async function countWork({ database }: QueryContext, memberId: string): Promise<WorkCounts> {
+/** Returns the subqueries that count the work of an outer query's member. */
+function selectWorkCounts({ database }: QueryContext): Record<keyof WorkCounts, SQL<number>> {
   return {
-    activityCount: await database.$count(
+    activityCount: database.$count(
       activities,
-      and(eq(activities.assigneeId, memberId), eq(activities.isFinished, false)),
+      and(eq(activities.assigneeId, members.id), eq(activities.isFinished, false)),
     ),
-    nonConformityCount: await database.$count(
+    nonConformityCount: database.$count(
       nonConformities,
       and(
-        eq(nonConformities.assigneeId, memberId),
+        eq(nonConformities.assigneeId, members.id),
         eq(nonConformities.status, "open"),
         isNull(nonConformities.archivedAt),
       ),
     ),
-    processCount: await database.$count(processes, and(eq(processes.ownerId, memberId), isNull(processes.archivedAt))),
-    requestCount: await database.$count(
+    processCount: database.$count(processes, and(eq(processes.ownerId, members.id), isNull(processes.archivedAt))),
+    requestCount: database.$count(
       approvalRequests,
-      and(eq(approvalRequests.approverId, memberId), eq(approvalRequests.status, "pending")),
+      and(eq(approvalRequests.approverId, members.id), eq(approvalRequests.status, "pending")),
     ),
   };
+}
+
+export async function countWork(context: QueryContext, memberId: string): Promise<WorkCounts> {
+  const workCounts = await context.database
+    .select(selectWorkCounts(context))
+    .from(members)
+    .where(eq(members.id, memberId))
+    .get();
+  if (!workCounts) {
+    throw new ApiError("not_found", `memberId=${memberId} is not in the cached members`);
+  }
+  return workCounts;
 }
 
 export function hasWork(workCounts: Partial<WorkCounts>): boolean {
@@ -44,13 +58,12 @@ export function canHoldWork(member: Member): boolean {
 
 /** Returns the deactivated and read-only members who still hold work. */
 export async function listMembersToReassign(context: QueryContext): Promise<Member[]> {
-  const membersToReassign: Member[] = [];
-  for (const member of await listRecords(context, "members")) {
-    if (!canHoldWork(member) && hasWork(await countWork(context, member.id))) {
-      membersToReassign.push(member);
-    }
-  }
-  return membersToReassign;
+  const rows = await context.database
+    .select({ member: members.record, workCounts: selectWorkCounts(context) })
+    .from(members)
+    .where(cannotHoldWork)
+    .orderBy(members.searchText);
+  return rows.filter(({ workCounts }) => hasWork(workCounts)).map(({ member }) => member);
 }
 
 /** Needs a connection, because it can move approval requests. The version is read once queued edits have been sent. */

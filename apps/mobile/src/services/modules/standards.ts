@@ -6,7 +6,7 @@ import {
   type IsoClause,
   type Process,
 } from "@ottempera/domain";
-import { and, count, eq, isNull, sql } from "drizzle-orm";
+import { and, count, eq, isNull } from "drizzle-orm";
 
 import { nonConformities, processes } from "../../database/schema";
 import { getComplianceByProcess } from "../compliance";
@@ -28,15 +28,15 @@ export interface ClauseCoverage extends IsoClause, CoverageFigures {
 
 /** Returns the active processes that link to any clause, with their figures. */
 async function listLinkedProcesses(context: QueryContext): Promise<ProcessCoverage[]> {
-  const complianceByProcessId = await getComplianceByProcess(context);
+  const isLinked = and(eq(processes.status, "active"), eq(processes.hasIsoClauses, true));
+  const complianceByProcessId = await getComplianceByProcess(context, isLinked);
   const countRows = await context.database
     .select({ processId: nonConformities.processId, openCount: count() })
     .from(nonConformities)
     .where(and(eq(nonConformities.status, "open"), isNull(nonConformities.archivedAt)))
     .groupBy(nonConformities.processId);
   const openCountByProcessId = new Map(countRows.map((row) => [row.processId, row.openCount]));
-  const hasClauses = sql`json_array_length(${processes.record}, '$.isoClauses') > 0`;
-  return (await listRecords(context, "processes", and(eq(processes.status, "active"), hasClauses))).map((process) => ({
+  return (await listRecords(context, "processes", isLinked)).map((process) => ({
     process,
     compliance: complianceByProcessId.get(process.id) ?? { onTimeCount: 0, dueCount: 0 },
     openNonConformityCount: openCountByProcessId.get(process.id) ?? 0,

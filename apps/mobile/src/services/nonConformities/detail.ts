@@ -15,6 +15,7 @@ import {
 import type { NonConformitySummary } from "./list";
 import { listAttachments } from "../attachments";
 import type { QueryContext } from "../context";
+import { matchPermission } from "../members/conditions";
 import { findRecord, getRecord, listRecords } from "../records";
 
 export interface NonConformityDetail extends NonConformitySummary {
@@ -34,7 +35,7 @@ export async function getClosingState(context: QueryContext, nonConformity: NonC
     nonConformity,
     attachmentCount: (await listAttachments(context, nonConformity.id)).length,
     closer: context.member,
-    members: await listRecords(context, "members"),
+    members: await listRecords(context, "members", matchPermission("nonConformities.write")),
   };
 }
 

@@ -1,9 +1,9 @@
 import { type Member, type NonConformity, type NonConformityStatus, type Severity, type Site } from "@ottempera/domain";
-import { and, desc, eq, isNull, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, isNull, type SQL } from "drizzle-orm";
 
-import { matchOptional } from "../../database/cache";
+import { matchCommonValue, matchOptional } from "../../database/conditions";
 import { members, nonConformities, sites } from "../../database/schema";
-import { matchSearch } from "../../database/search";
+import { matchIndexedSearch } from "../../database/search";
 import type { PageRange, QueryContext } from "../context";
 
 export interface NonConformityLinks {
@@ -29,29 +29,28 @@ export interface NonConformitySummary {
   site: Site | null;
 }
 
-function matchRecordField(fieldName: keyof NonConformity, value: string | number | undefined): SQL | undefined {
-  return value === undefined ? undefined : sql`${nonConformities.record} ->> ${fieldName} = ${value}`;
-}
-
 /** Lists and counts share this condition, so a count equals the length of the list that it opens. */
-function matchFilter({ status = "open", ...filter }: NonConformityFilter): SQL | undefined {
+async function matchFilter(
+  { database }: QueryContext,
+  { status = "open", ...filter }: NonConformityFilter,
+): Promise<SQL | undefined> {
   return and(
     isNull(nonConformities.archivedAt),
-    status === "all" ? undefined : eq(nonConformities.status, status),
-    matchSearch(nonConformities, filter.search),
+    status === "all" ? undefined : matchCommonValue(nonConformities.status, status),
+    await matchIndexedSearch(database, nonConformities, filter.search),
     matchOptional(nonConformities.assigneeId, filter.assigneeId),
     matchOptional(nonConformities.siteId, filter.siteId),
     matchOptional(nonConformities.assetId, filter.assetId),
     matchOptional(nonConformities.activityId, filter.activityId),
     matchOptional(nonConformities.processId, filter.processId),
-    matchRecordField("surveyId", filter.surveyId),
-    matchRecordField("severity", filter.severity),
-    matchRecordField("isModelViolation", filter.isModelViolation ? 1 : undefined),
+    matchOptional(nonConformities.surveyId, filter.surveyId),
+    matchOptional(nonConformities.severity, filter.severity),
+    filter.isModelViolation ? eq(nonConformities.isModelViolation, true) : undefined,
   );
 }
 
-export function countNonConformities({ database }: QueryContext, filter: NonConformityFilter): Promise<number> {
-  return database.$count(nonConformities, matchFilter(filter));
+export async function countNonConformities(context: QueryContext, filter: NonConformityFilter): Promise<number> {
+  return context.database.$count(nonConformities, await matchFilter(context, filter));
 }
 
 export function countOpenNonConformities(context: QueryContext): Promise<number> {
@@ -59,7 +58,7 @@ export function countOpenNonConformities(context: QueryContext): Promise<number>
 }
 
 /** Open ones come first, and the most recent first within each status. */
-export function listNonConformities(
+export async function listNonConformities(
   context: QueryContext,
   filter: NonConformityFilter,
   { offset, limit }: PageRange,
@@ -69,8 +68,8 @@ export function listNonConformities(
     .from(nonConformities)
     .leftJoin(members, eq(members.id, nonConformities.assigneeId))
     .leftJoin(sites, eq(sites.id, nonConformities.siteId))
-    .where(matchFilter(filter))
-    .orderBy(desc(nonConformities.status), desc(nonConformities.openedAt), desc(sql`${nonConformities}.rowid`))
+    .where(await matchFilter(context, filter))
+    .orderBy(desc(nonConformities.status), desc(nonConformities.openedAt), desc(nonConformities.rowId))
     .limit(limit)
     .offset(offset);
 }

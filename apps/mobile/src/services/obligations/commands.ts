@@ -15,7 +15,7 @@ import type { LocalChange } from "../../database/schema";
 import { enqueueCreate, enqueueRequest, enqueueUpdate } from "../../sync/enqueue";
 import type { CommandContext } from "../context";
 import { getRecord, listRecords, listRecordsByIds } from "../records";
-import { getObligationState } from "./state";
+import { getObligationState } from "./records";
 
 export interface AdoptionFields extends Omit<AdoptObligationRequest, "id" | "subjects" | "checklistItemIds"> {
   subjects: Omit<AdoptionSubject, "id">[];

@@ -3,12 +3,14 @@ import { getObligation, listUncoveredSubjects, MAX_NAME_LENGTH, type OrgUnit } f
 import { listActivities, type ActivitySummary } from "../activities/list";
 import type { QueryContext } from "../context";
 import { listRecords } from "../records";
-import { getObligationSummary, type ObligationSummary } from "./state";
+import { getObligationState } from "./records";
+import { listAvailableSites, summarizeObligation, type ObligationSummary, type SiteInventory } from "./state";
 
 export const NEXT_ACTIVITY_RANGE = { offset: 0, limit: 3 };
 
 export interface ObligationDetail extends ObligationSummary {
   nextActivities: ActivitySummary[];
+  availableSites: SiteInventory[];
   /** The subject names of the units that adoption can add. */
   availableUnitNames: string[];
 }
@@ -22,12 +24,13 @@ function getUnitSubjectName(unit: OrgUnit, units: OrgUnit[]): string {
 
 export async function getObligationDetail(context: QueryContext, obligationKey: string): Promise<ObligationDetail> {
   const obligation = getObligation(obligationKey);
-  const summary = await getObligationSummary(context, obligation);
-  const { process, coveredSubjects } = summary;
+  const state = await getObligationState(context, obligation);
+  const { process, coveredSubjects } = state;
   const units = obligation.subjectType === "unit" ? await listRecords(context, "units") : [];
   const unitSubjects = units.map((unit) => ({ subjectName: getUnitSubjectName(unit, units) }));
   return {
-    ...summary,
+    ...(await summarizeObligation(context, state)),
+    availableSites: await listAvailableSites(context, state),
     nextActivities: process ? await listActivities(context, { processId: process.id }, NEXT_ACTIVITY_RANGE) : [],
     availableUnitNames: listUncoveredSubjects(obligation, unitSubjects, coveredSubjects).map(
       ({ subjectName }) => subjectName,

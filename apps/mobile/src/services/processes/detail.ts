@@ -7,14 +7,13 @@ import {
   type ApprovalRequest,
   type Asset,
   type Attachment,
-  type Member,
   type Process,
   type ProcessTemplate,
   type Site,
 } from "@ottempera/domain";
 
 import { countActivities, listActivities, type ActivitySummary } from "../activities/list";
-import { getNameById, listCurrentRequests, listProcessRequests, type NameById } from "../approvals/state";
+import { getParticipantNames, listCurrentRequests, listProcessRequests, type NameById } from "../approvals/state";
 import { listAttachments } from "../attachments";
 import type { QueryContext } from "../context";
 import { findRecord, getRecord, listRecords, listRecordsByIds } from "../records";
@@ -39,17 +38,17 @@ export interface ProcessDetail extends ProcessSummary {
   blockers: ApiError[];
 }
 
-async function listDraftBlockers(context: QueryContext, process: Process, members: Member[]): Promise<ApiError[]> {
+async function listDraftBlockers(context: QueryContext, process: Process): Promise<ApiError[]> {
   if (!process.steps.some(isApprovalStep) || !canWriteProcess(context.member, process)) {
     return listActivationBlockers(process);
   }
+  const members = await listRecords(context, "members");
   const units = await listRecords(context, "units");
   return listSubmissionBlockers({ process, requesterId: context.member.id, requests: [], members, units });
 }
 
 export async function getProcessDetail(context: QueryContext, processId: string): Promise<ProcessDetail> {
   const process = await getRecord(context, "processes", processId);
-  const members = await listRecords(context, "members");
   const requests = await listProcessRequests(context, processId);
   return {
     process,
@@ -64,7 +63,7 @@ export async function getProcessDetail(context: QueryContext, processId: string)
     doneActivityCount: await countActivities(context, { processId, view: "done" }),
     requests,
     currentRequests: listCurrentRequests(process, requests),
-    nameById: getNameById(members),
-    blockers: process.status === "draft" ? await listDraftBlockers(context, process, members) : [],
+    nameById: await getParticipantNames(context, process, requests),
+    blockers: process.status === "draft" ? await listDraftBlockers(context, process) : [],
   };
 }

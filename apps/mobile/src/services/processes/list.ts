@@ -1,5 +1,4 @@
 import {
-  findOwnerError,
   listSubtreeUnitIds,
   type Member,
   type OrgUnit,
@@ -7,12 +6,13 @@ import {
   type ProcessStatus,
   type ProcessType,
 } from "@ottempera/domain";
-import { and, desc, eq, isNull, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, isNull, type SQL } from "drizzle-orm";
 
-import { isInList, matchOptional } from "../../database/cache";
+import { isInList, matchCommonValue } from "../../database/conditions";
 import { members, processes, units } from "../../database/schema";
-import { matchSearch } from "../../database/search";
+import { matchIndexedSearch } from "../../database/search";
 import type { PageRange, QueryContext } from "../context";
+import { cannotHoldWork } from "../members/conditions";
 import { listRecords } from "../records";
 
 export interface ProcessFilter {
@@ -32,21 +32,16 @@ export interface ProcessSummary {
   unit: OrgUnit | null;
 }
 
-async function matchInvalidOwners(context: QueryContext): Promise<SQL | undefined> {
-  const ownerIds = (await listRecords(context, "members")).filter(findOwnerError).map((member) => member.id);
-  return and(isNull(processes.archivedAt), isInList(processes.ownerId, ownerIds));
-}
-
 async function matchFilter(context: QueryContext, filter: ProcessFilter): Promise<SQL | undefined> {
   return and(
     filter.status ? eq(processes.status, filter.status) : isNull(processes.archivedAt),
-    matchSearch(processes, filter.search),
-    matchOptional(processes.type, filter.type),
-    matchOptional(processes.moduleKey, filter.moduleKey),
+    await matchIndexedSearch(context.database, processes, filter.search),
+    matchCommonValue(processes.type, filter.type),
+    matchCommonValue(processes.moduleKey, filter.moduleKey),
     filter.unitId
       ? isInList(processes.unitId, listSubtreeUnitIds(await listRecords(context, "units"), filter.unitId))
       : undefined,
-    filter.needsReassignment ? await matchInvalidOwners(context) : undefined,
+    filter.needsReassignment ? and(isNull(processes.archivedAt), cannotHoldWork) : undefined,
   );
 }
 
@@ -62,7 +57,7 @@ export async function listProcesses(
     .leftJoin(members, eq(members.id, processes.ownerId))
     .leftJoin(units, eq(units.id, processes.unitId))
     .where(await matchFilter(context, filter))
-    .orderBy(desc(processes.createdAt), desc(sql`${processes}.rowid`))
+    .orderBy(desc(processes.createdAt), desc(processes.rowId))
     .limit(limit)
     .offset(offset);
 }

@@ -12,7 +12,7 @@ import {
 import { and, eq, or } from "drizzle-orm";
 
 import type { ScannedBarcode } from "../../adapters/camera";
-import { isInList } from "../../database/cache";
+import { isInList } from "../../database/conditions";
 import { assets, surveys } from "../../database/schema";
 import { listScannedAssets } from "../assets/scanning";
 import type { QueryContext, ServerContext } from "../context";
@@ -53,7 +53,7 @@ export function hasCachedResults(round: Activity): boolean {
 
 /** Returns the round's assets by code; none for an activity that is not a round. */
 export async function listCachedRoundEntries(context: QueryContext, round: Activity): Promise<RoundEntry[]> {
-  const results = await listCachedResults(context, round);
+  const results = round.assetCategory === null ? [] : await listCachedResults(context, round);
   return listRoundEntries(round, await listCandidateAssets(context, round, results), results);
 }
 

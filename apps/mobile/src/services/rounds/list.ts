@@ -1,11 +1,11 @@
 import { countRemainingAssets, type Activity, type Member, type RoundEntry, type Site } from "@ottempera/domain";
-import { and, eq, isNotNull } from "drizzle-orm";
+import { and, eq, exists, isNotNull } from "drizzle-orm";
 
 import { activities, members, processes, sites, surveys } from "../../database/schema";
-import { countAssets } from "../assets/list";
+import { selectAssetCount } from "../assets/list";
 import type { PageRange, QueryContext } from "../context";
 import { listCachedRoundEntries } from "./entries";
-import { matchOptional } from "../../database/cache";
+import { excludeIndexes, matchOptional } from "../../database/conditions";
 import { matchSearch } from "../../database/search";
 
 export interface RoundFilter {
@@ -29,15 +29,6 @@ export function calculateProgress(entries: RoundEntry[]): RoundProgress {
   return { recordedCount: entries.length - countRemainingAssets(entries), assetCount: entries.length };
 }
 
-/** Most open rounds have not started, and those need a count of their assets and not the records. */
-async function getRoundProgress(context: QueryContext, round: Activity): Promise<RoundProgress> {
-  const { siteId, assetCategory: category } = round;
-  if (siteId && category && (await context.database.$count(surveys, eq(surveys.activityId, round.id))) === 0) {
-    return { recordedCount: 0, assetCount: await countAssets(context, { siteId, category }) };
-  }
-  return calculateProgress(await listCachedRoundEntries(context, round));
-}
-
 /** Lists a module's unfinished rounds, most urgent first. */
 export async function listOpenRounds(
   context: QueryContext,
@@ -45,23 +36,38 @@ export async function listOpenRounds(
   { search, siteId }: RoundFilter,
   { offset, limit }: PageRange,
 ): Promise<RoundSummary[]> {
-  const rows = await context.database
-    .select({ round: activities.record, site: sites.record, assignee: members.record })
+  const { database } = context;
+  const rows = await database
+    .select({
+      round: activities.record,
+      site: sites.record,
+      assignee: members.record,
+      assetCount: selectAssetCount(activities.siteId, activities.assetCategory),
+      isStarted: exists(database.select().from(surveys).where(eq(surveys.activityId, activities.id))),
+    })
     .from(activities)
     .innerJoin(processes, eq(processes.id, activities.processId))
     .leftJoin(sites, eq(sites.id, activities.siteId))
     .leftJoin(members, eq(members.id, activities.assigneeId))
     .where(
       and(
-        eq(processes.moduleKey, moduleKey),
+        eq(excludeIndexes(processes.moduleKey), moduleKey),
         eq(activities.isFinished, false),
         isNotNull(activities.assetCategory),
         matchSearch(activities, search),
         matchOptional(activities.siteId, siteId),
       ),
     )
-    .orderBy(activities.dueDate, activities.id)
+    .orderBy(activities.dueDate, activities.rowId)
     .limit(limit)
     .offset(offset);
-  return Promise.all(rows.map(async (row) => ({ ...row, progress: await getRoundProgress(context, row.round) })));
+  // Most open rounds have not started, and those need a count of their assets and not the records.
+  return Promise.all(
+    rows.map(async ({ assetCount, isStarted, ...row }) => ({
+      ...row,
+      progress: isStarted
+        ? calculateProgress(await listCachedRoundEntries(context, row.round))
+        : { recordedCount: 0, assetCount },
+    })),
+  );
 }

@@ -1,6 +1,6 @@
 import type { RoundEntry } from "@ottempera/domain";
 
-import { getSearchText, normalizeSearchText } from "../../database/search";
+import { getSearchText, listSearchWords } from "../../database/search";
 
 export const ROUND_VIEWS = ["remaining", "recorded", "not_passed"] as const;
 export type RoundView = (typeof ROUND_VIEWS)[number];
@@ -16,8 +16,8 @@ function isInView({ survey }: RoundEntry, view: RoundView): boolean {
   }
 }
 
-export function filterRoundEntries(entries: RoundEntry[], view: RoundView, search: string = ""): RoundEntry[] {
-  const words = normalizeSearchText(search).split(/\s+/).filter(Boolean);
+export function filterRoundEntries(entries: RoundEntry[], view: RoundView, search?: string): RoundEntry[] {
+  const words = listSearchWords(search);
   return entries.filter(
     (entry) => isInView(entry, view) && words.every((word) => getSearchText(entry.asset).includes(word)),
   );

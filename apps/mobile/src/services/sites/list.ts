@@ -1,9 +1,10 @@
 import { listSubtreeUnitIds, type OrgUnit, type Site } from "@ottempera/domain";
 import { and, eq, isNull } from "drizzle-orm";
 
-import { isInList } from "../../database/cache";
-import { assets, sites, units } from "../../database/schema";
+import { isInList } from "../../database/conditions";
+import { sites, units } from "../../database/schema";
 import { matchSearch } from "../../database/search";
+import { selectAssetCount } from "../assets/list";
 import type { PageRange, QueryContext } from "../context";
 import { listRecords } from "../records";
 
@@ -28,9 +29,8 @@ export async function listSites(
   const isInUnit = unitId
     ? isInList(sites.unitId, listSubtreeUnitIds(await listRecords(context, "units"), unitId))
     : undefined;
-  const assetCount = database.$count(assets, and(eq(assets.siteId, sites.id), isNull(assets.archivedAt)));
   return database
-    .select({ site: sites.record, unit: units.record, assetCount })
+    .select({ site: sites.record, unit: units.record, assetCount: selectAssetCount(sites.id) })
     .from(sites)
     .leftJoin(units, eq(units.id, sites.unitId))
     .where(and(isNull(sites.archivedAt), matchSearch(sites, search), isInUnit))
