@@ -43,15 +43,15 @@ export const INITIAL_ADOPTIONS: DemoAdoption[] = [
   { obligationKey: "physician_workplace_visit", dayOffset: -130 },
   { obligationKey: "work_equipment_check", dayOffset: -95 },
   buildCertificateAdoption("periodic_medical_examination", 705, "Luca Neri"),
-  buildCertificateAdoption("periodic_medical_examination", 470, "Sara Monti", "Andrea Fabbri"),
-  buildCertificateAdoption("worker_training_refresher", 1100, "Luca Neri", "Sara Monti", "Andrea Fabbri"),
+  buildCertificateAdoption("periodic_medical_examination", 470, "Sara Monti", "Andrea Mazzotti"),
+  buildCertificateAdoption("worker_training_refresher", 1100, "Luca Neri", "Sara Monti", "Andrea Mazzotti"),
   { obligationKey: "extinguisher_visual_check", dayOffset: -359, sitePattern: PLANTS },
   { obligationKey: "extinguisher_periodic_inspection", dayOffset: -330 },
   { obligationKey: "hydrant_inspection", dayOffset: -300 },
   { obligationKey: "fire_detection_inspection", dayOffset: -260 },
   { obligationKey: "evacuation_drill", dayOffset: -110 },
   buildCertificateAdoption("fire_warden_refresher", 1970, "Luca Neri", "Sara Monti"),
-  buildCertificateAdoption("fire_warden_refresher", 1775, "Andrea Fabbri"),
+  buildCertificateAdoption("fire_warden_refresher", 1775, "Andrea Mazzotti"),
   { ...buildPermitAdoption("fire_compliance_renewal", 70, FORLI_PLANT), variantIndex: 0 },
   { ...buildPermitAdoption("fire_compliance_renewal", -200, CESENA_PLANT), variantIndex: 0 },
   { obligationKey: "mud_declaration", dayOffset: -372, sitePattern: PLANTS },
@@ -67,7 +67,7 @@ export const INITIAL_ADOPTIONS: DemoAdoption[] = [
 
 /** One certificate has lapsed and one is missing. The daily routine reaches neither due date. */
 export const RECENT_ADOPTIONS: DemoAdoption[] = [
-  buildCertificateAdoption("fire_warden_refresher", 1860, "Matteo Ricci"),
+  buildCertificateAdoption("fire_warden_refresher", 1860, "Samir Amrani"),
   { obligationKey: "fire_warden_refresher", dayOffset: 25, subjectNames: ["Irene Valli"] },
 ];
 

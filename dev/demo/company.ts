@@ -31,7 +31,7 @@ const MEMBERS = {
   operator: { displayName: "Luca Neri", role: "operator", unit: "forli", email: TEST_EMAIL_BY_ROLE.operator },
   secondOperator: { displayName: "Sara Monti", role: "operator", unit: "cesena", email: "second.operator@example.com" },
   auditor: { displayName: "Anna De Santis", role: "auditor", unit: "root", email: TEST_EMAIL_BY_ROLE.auditor },
-  consultant: { displayName: "Davide Serra", role: "officer", unit: "safety", email: CONSULTANT_EMAIL },
+  consultant: { displayName: "Davide Serra", role: "officer", unit: "administration", email: CONSULTANT_EMAIL },
 } as const satisfies Record<string, { displayName: string; role: Role; unit: DemoUnitKey; email: string }>;
 
 const ENABLED_MODULE_KEYS = ["health_safety", "fire_safety", "environment", "facilities"];

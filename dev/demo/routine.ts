@@ -1,4 +1,6 @@
 // The company's daily work: most activities are completed shortly before they are due, and some late or not yet.
+import { hash } from "node:crypto";
+
 import {
   addCalendarDays,
   addCalendarMonths,
@@ -7,6 +9,7 @@ import {
   UNFINISHED_ACTIVITY_STATUSES,
   type Activity,
   type CalendarDate,
+  type Site,
 } from "@ottempera/domain";
 
 import { attachSampleFile } from "./attachments";
@@ -16,12 +19,13 @@ import { getLinkedRecord, listRecords } from "../../apps/server/src/core/recordQ
 import { completeActivity } from "../../apps/server/src/services/activities/completion";
 import { updateActivity } from "../../apps/server/src/services/activities/editing";
 
-/** Days from the due date to completion. Each activity takes one by its title and date, so the history is repeatable. */
-const COMPLETION_OFFSETS = [-2, -1, 0, 0, -1, 0, 4, -3, 0, -1, 0, 25, 0];
+/** Days from the due date to completion. Each activity takes one by a hash, so the history of a date is repeatable. */
+const COMPLETION_OFFSETS = [-3, -2, -2, -1, -1, -1, -1, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 2, 6];
 
-function getCompletionDate({ title, dueDate }: Activity): CalendarDate {
-  const checksum = [...title, ...dueDate].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return addCalendarDays(dueDate, COMPLETION_OFFSETS[checksum % COMPLETION_OFFSETS.length] ?? 0);
+function getCompletionDate({ title, dueDate, subjectName, siteId }: Activity, sites: Site[]): CalendarDate {
+  const siteName = sites.find(({ id }) => id === siteId)?.name;
+  const digest = hash("sha256", [title, dueDate, subjectName, siteName].join(), "buffer");
+  return addCalendarDays(dueDate, COMPLETION_OFFSETS[digest.readUInt16BE() % COMPLETION_OFFSETS.length] ?? 0);
 }
 
 async function performActivity(demo: Demo, activity: Activity): Promise<void> {
@@ -53,10 +57,13 @@ async function performActivity(demo: Demo, activity: Activity): Promise<void> {
 }
 
 export async function performDailyWork(demo: Demo, date: CalendarDate): Promise<void> {
-  const unfinishedActivities = await demo.runAs(demo.members.admin, (context) =>
-    UNFINISHED_ACTIVITY_STATUSES.flatMap((status) => listRecords(context, "activities", { status })),
-  );
-  for (const activity of unfinishedActivities.filter((candidate) => getCompletionDate(candidate) === date)) {
+  const activities = await demo.runAs(demo.members.admin, (context) => {
+    const sites = listRecords(context, "sites");
+    return UNFINISHED_ACTIVITY_STATUSES.flatMap((status) => listRecords(context, "activities", { status })).filter(
+      (activity) => getCompletionDate(activity, sites) === date,
+    );
+  });
+  for (const activity of activities) {
     await performActivity(demo, activity);
   }
 }

@@ -20,6 +20,9 @@ import { processSteps } from "./steps/processes";
 
 const STEPS = [...organizationSteps, ...fieldSteps, ...activitySteps, ...moduleSteps, ...processSteps, ...controlSteps];
 
+/** When the work of a day begins, in UTC. */
+const START_TIMES = ["07:35", "13:10", "08:20", "09:50", "14:05"];
+
 export async function seedDemoData(serverDependencies: Dependencies): Promise<void> {
   const today = getCalendarDate(serverDependencies.clock.getCurrentTime(), "Europe/Rome");
   const getDate: Demo["getDate"] = (dayCount) => addCalendarDays(today, dayCount);
@@ -42,7 +45,7 @@ export async function seedDemoData(serverDependencies: Dependencies): Promise<vo
   for (let daysAgo = HISTORY_DAYS; daysAgo > 0; daysAgo -= 1) {
     clock.setTime(`${getDate(-daysAgo)}T00:00:01Z`);
     await markOverdueActivities(dependencies);
-    clock.setTime(`${getDate(-daysAgo)}T08:00:00Z`);
+    clock.setTime(`${getDate(-daysAgo)}T${START_TIMES[daysAgo % START_TIMES.length]}:00Z`);
     for (const step of STEPS.filter((candidate) => candidate.daysAgo === daysAgo)) {
       await step.run(demo);
     }

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import type { CreateModelVersionRequest } from "@ottempera/domain";
 
 import { nonConformitySteps } from "./nonConformities";
+import { procedureSteps } from "./procedures";
 import { acknowledgeModelVersion, createModelVersion } from "../../../apps/server/src/services/model/versions";
 import { updateOrganization } from "../../../apps/server/src/services/organization/editing";
 import { createOffenseExclusion } from "../../../apps/server/src/services/riskMap";
@@ -13,7 +14,7 @@ import type { Demo, DemoStep } from "../demo";
 const EXCLUSION_REASON_BY_OFFENSE_KEY = {
   female_genital_mutilation: "La società non svolge attività sanitarie o assistenziali.",
   market_abuse: "La società non è quotata e non emette strumenti finanziari negoziati.",
-  sports_fraud_and_gambling: "Nessuna sponsorizzazione sportiva e nessuna attività di gioco o scommessa.",
+  sports_fraud_and_gambling: "La società non partecipa a competizioni sportive e non gestisce giochi o scommesse.",
   cultural_heritage: "La società non possiede né tratta beni culturali; nessuna sede è in area vincolata.",
   cultural_property_laundering: "La società non acquista né vende beni culturali.",
   animals: "Nessuna attività aziendale impiega o coinvolge animali.",
@@ -81,5 +82,6 @@ export const controlSteps: DemoStep[] = [
     },
     ["admin", "officer", "approver", "secondOperator", "consultant"],
   ),
+  ...procedureSteps,
   ...nonConformitySteps,
 ];

@@ -19,7 +19,10 @@ import {
   RECENT_ADOPTIONS,
   type DemoAdoption,
 } from "../adoptions";
+import type { DemoMemberKey } from "../company";
 import type { Demo, DemoStep } from "../demo";
+
+const OWNER_BY_MODULE_KEY: Record<string, DemoMemberKey> = { core: "consultant", facilities: "secondApprover" };
 
 type AssignedSubject = Omit<AdoptionSubject, "id"> & { assigneeId?: string };
 
@@ -42,10 +45,10 @@ function listSubjects(context: WriteContext, obligation: Obligation, adoption: D
 }
 
 async function adoptObligations({ runAs, members, getDate }: Demo, adoptions: DemoAdoption[]): Promise<void> {
-  const ownerId = members.officer.id;
   for (const adoption of adoptions) {
     const { obligationKey, dateType = "first_due", dayOffset, variantIndex } = adoption;
     const obligation = getObligation(obligationKey);
+    const ownerId = members[OWNER_BY_MODULE_KEY[obligation.moduleKey] ?? "officer"].id;
     const hasFixedDeadline = listAdoptionDateTypes(obligation).length === 1;
     const date = hasFixedDeadline ? getDefaultFirstDueDate(obligation, getDate(dayOffset)) : getDate(dayOffset);
     await runAs(members.officer, (context) => {

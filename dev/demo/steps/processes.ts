@@ -1,9 +1,8 @@
 // The suppliers and beneficiaries are invented.
 import { randomUUID } from "node:crypto";
 
-import type { ApprovalRequest, CreateProcessRequest, ProcessStepInput, Role } from "@ottempera/domain";
+import type { CreateProcessRequest, ProcessStepInput, Role } from "@ottempera/domain";
 
-import type { WriteContext } from "../../../apps/server/src/core/context";
 import { listRecords } from "../../../apps/server/src/core/recordQueries";
 import { approveRequest, rejectRequest } from "../../../apps/server/src/services/approvals/decision";
 import { auditRefusedApproval } from "../../../apps/server/src/services/approvals/refusals";
@@ -11,6 +10,7 @@ import { submitProcess } from "../../../apps/server/src/services/approvals/submi
 import { createDelegation } from "../../../apps/server/src/services/delegations";
 import { createProcess } from "../../../apps/server/src/services/processes/creation";
 import { createProcessTemplate } from "../../../apps/server/src/services/processTemplates";
+import { getPendingRequest } from "../approvals";
 import { attachSampleFile } from "../attachments";
 import type { DemoMemberKey } from "../company";
 import type { Demo, DemoStep } from "../demo";
@@ -70,16 +70,6 @@ function createTemplates({ runAs, members }: Demo): Promise<void> {
   });
 }
 
-function getPendingRequest(context: WriteContext, title: string): ApprovalRequest {
-  const [request] = listRecords(context, "processes", { title }).flatMap(({ id }) =>
-    listRecords(context, "approvalRequests", { processId: id, status: "pending" }),
-  );
-  if (!request) {
-    throw new Error(`The process with title=${title} has no pending request`);
-  }
-  return request;
-}
-
 function buildSubmission(templateTitle: string, title: string, fields: Partial<CreateProcessRequest>): DemoStep["run"] {
   return async (demo) => {
     const { officer } = demo.members;
@@ -90,6 +80,7 @@ function buildSubmission(templateTitle: string, title: string, fields: Partial<C
         title,
         type: "authorization",
         ownerId: officer.id,
+        unitId: demo.unitIds.administration,
         templateId: listRecords(context, "processTemplates", { title: templateTitle })[0]?.id,
         siteIds: listRecords(context, "sites", { unitId: demo.unitIds.forli }).map((site) => site.id),
       });
