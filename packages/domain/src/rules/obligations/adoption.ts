@@ -1,6 +1,5 @@
 import type { Obligation } from "../../modules";
 import {
-  ApiError,
   type Activity,
   type AdoptObligationRequest,
   type CalendarDate,
