@@ -5,6 +5,16 @@ import typescript from "typescript-eslint";
 
 const TEST_FILES = ["**/*.test.{ts,tsx}", "tests/**"];
 
+// Node has these built-ins and Hermes may not, so the tests cannot catch their use.
+const NODE_ONLY_PROPERTIES = [
+  ...["toSorted", "union", "intersection", "difference", "isSubsetOf", "toArray"].map((property) => ({
+    property,
+    allowObjects: ["z"],
+  })),
+  ...["groupBy", "fromAsync", "withResolvers"].map((property) => ({ property })),
+  { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
+].map((restriction) => ({ ...restriction, message: "Hermes may lack this built-in." }));
+
 export default defineConfig(
   globalIgnores(["**/dist/", "**/.expo/", "apps/mobile/{android,ios}/"]),
   expoConfig,
@@ -55,8 +65,10 @@ export default defineConfig(
     files: ["apps/mobile/src/**", "packages/domain/src/**"],
     ignores: TEST_FILES,
     rules: {
+      "no-restricted-properties": ["error", ...NODE_ONLY_PROPERTIES],
       "no-restricted-globals": [
         "error",
+        { name: "Buffer", message: "Hermes has no Buffer; use Uint8Array." },
         { name: "crypto", message: "Hermes has no global crypto; use SystemAdapter.generateId." },
       ],
     },

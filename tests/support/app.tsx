@@ -26,8 +26,13 @@ export async function enterText(label, text) {
   await act(async () => fireEvent.changeText(input, text));
 }
 
+/** Testing Library does not give Android's switch the role, so it is found by its native component. */
 export async function setSwitch(label, isOn) {
-  const control = await screen.findByLabelText(label);
+  const control = await waitFor(() => {
+    const nativeSwitch = screen.getAllByLabelText(label).find((element) => element.type.endsWith("Switch"));
+    expect(nativeSwitch).toBeDefined();
+    return nativeSwitch;
+  });
   await act(async () => void fireEvent(control, "valueChange", isOn));
 }
 
