@@ -234,6 +234,7 @@ CREATE TABLE `processes` (
 	`unit_id` text GENERATED ALWAYS AS (record ->> 'unitId') STORED,
 	`owner_id` text GENERATED ALWAYS AS (record ->> 'ownerId') STORED,
 	`obligation_key` text GENERATED ALWAYS AS (record ->> 'obligationKey') STORED,
+	`is_active` integer GENERATED ALWAYS AS (status = 'active') STORED,
 	`risk_level` text GENERATED ALWAYS AS (record ->> 'riskLevel') STORED,
 	`offense_keys` text GENERATED ALWAYS AS (record ->> 'offenseKeys') STORED,
 	`has_iso_clauses` integer GENERATED ALWAYS AS (record ->> 'isoClauses' <> '[]') STORED,
@@ -249,6 +250,7 @@ CREATE TABLE `processes` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `processes_id_unique` ON `processes` (`id`);--> statement-breakpoint
 CREATE INDEX `processes_created_at` ON `processes` (`created_at`);--> statement-breakpoint
+CREATE INDEX `processes_inactive_first` ON `processes` (`is_active`,created_at desc);--> statement-breakpoint
 CREATE INDEX `processes_module` ON `processes` (`module_key`,`archived_at`,`id`);--> statement-breakpoint
 CREATE INDEX `processes_obligation` ON `processes` (`obligation_key`);--> statement-breakpoint
 CREATE INDEX `processes_owner` ON `processes` (`owner_id`);--> statement-breakpoint

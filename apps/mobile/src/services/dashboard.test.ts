@@ -1,9 +1,9 @@
 import { beforeEach, describe, expect, it } from "vitest";
 
+import { getDashboard } from "./dashboard";
 import { createCompany } from "../../../../tests/support/company";
 import { createDevice } from "../../../../tests/support/device";
 import { createActivity, createProcess, switchModule } from "../../../../tests/support/records";
-import { getDashboard } from "./dashboard";
 
 let company;
 

@@ -67,8 +67,13 @@ export function refreshAccountState(account: Account): Promise<void> {
   });
 }
 
-/** Runs `callback` in a transaction and, once it is committed, has the screens query again. */
-export async function commitAccountChange<Result>(
+/** Has the screens query again. */
+export function invalidateQueries({ store }: Account): void {
+  store.setState(({ cacheRevision }) => ({ cacheRevision: cacheRevision + 1 }));
+}
+
+/** Runs `callback` in a transaction and, once it is committed, updates the store's counts and profile. */
+export async function commitStoredState<Result>(
   account: Account,
   callback: (database: Database) => Promise<Result>,
 ): Promise<Result> {
@@ -76,6 +81,16 @@ export async function commitAccountChange<Result>(
     result: await callback(database),
     storedState: await readStoredState(account, database),
   }));
-  account.store.setState(({ cacheRevision }) => ({ ...storedState, cacheRevision: cacheRevision + 1 }));
+  account.store.setState(storedState);
+  return result;
+}
+
+/** As `commitStoredState`, and then has the screens query again. */
+export async function commitAccountChange<Result>(
+  account: Account,
+  callback: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const result = await commitStoredState(account, callback);
+  invalidateQueries(account);
   return result;
 }

@@ -1,12 +1,15 @@
 import { and, eq, gt } from "drizzle-orm";
 
-import { commitAccountChange, type Account } from "./account";
+import { commitAccountChange, commitStoredState, invalidateQueries, type Account } from "./account";
 import { createDependencyTracker } from "./dependencies";
 import { rebaseLocalChanges } from "./localChanges";
 import { findNextUnsentItem } from "./outboxQueries";
 import { isRejection } from "../api/errors";
 import type { ApiRequest } from "../api/http";
 import { outbox, type OutboxItem, type Rejection } from "../database/schema";
+
+/** The Pending changes screen reads the whole outbox, so a query after every item would make a push quadratic. */
+const INVALIDATION_INTERVAL_MS = 1000;
 
 function buildRequest({ adapters }: Account, { id, method, path, body, file, version }: OutboxItem): ApiRequest {
   const request = { method, path, headers: { "Idempotency-Key": id } };
@@ -33,7 +36,7 @@ async function markRejected(account: Account, items: OutboxItem[]): Promise<void
 
 function markSent(account: Account, item: OutboxItem, savedVersion: number | undefined): Promise<void> {
   const sentAt = account.adapters.system.getCurrentTime().toISOString();
-  return commitAccountChange(account, async (database) => {
+  return commitStoredState(account, async (database) => {
     await database
       .update(outbox)
       .set({ status: "sent", savedVersion, sentAt })
@@ -70,10 +73,27 @@ async function sendItem(account: Account, item: OutboxItem): Promise<Rejection |
   }
 }
 
+/** Has the screens query again after commits. Returns the function that does so a last time and stops. */
+function startPeriodicInvalidation(account: Account): () => void {
+  let queriedState = account.store.getState();
+  function invalidateIfChanged(): void {
+    if (account.store.getState() !== queriedState) {
+      invalidateQueries(account);
+      queriedState = account.store.getState();
+    }
+  }
+  const timer = setInterval(invalidateIfChanged, INVALIDATION_INTERVAL_MS);
+  return () => {
+    clearInterval(timer);
+    invalidateIfChanged();
+  };
+}
+
 /** Sends the pending items in order. A rejected item holds only the items that depend on it. */
 export async function pushOutbox(account: Account): Promise<void> {
   const heldItems = createDependencyTracker();
   const rejectedItems: OutboxItem[] = [];
+  const stopInvalidation = startPeriodicInvalidation(account);
   try {
     // Each item is read when its turn comes, because the previous response or the user may have changed it.
     let item = await findNextUnsentItem(account.database, 0);
@@ -89,6 +109,7 @@ export async function pushOutbox(account: Account): Promise<void> {
       item = await findNextUnsentItem(account.database, item.position);
     }
   } finally {
+    stopInvalidation();
     // This applies the whole outbox again, so it runs once. After a crash the items are still pending and are resent.
     await markRejected(account, rejectedItems);
   }

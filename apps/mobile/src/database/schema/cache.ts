@@ -79,6 +79,7 @@ export const processes = sqliteTable(
     unitId: defineField("unitId"),
     ownerId: defineField("ownerId"),
     obligationKey: defineField("obligationKey"),
+    isActive: defineFlag(sql`status = 'active'`),
     riskLevel: defineField<RiskLevel>("riskLevel"),
     /** A JSON array. */
     offenseKeys: defineField("offenseKeys"),
@@ -87,6 +88,7 @@ export const processes = sqliteTable(
   },
   (table) => [
     index("processes_created_at").on(table.createdAt),
+    index("processes_inactive_first").on(table.isActive, sql`created_at desc`),
     index("processes_module").on(table.moduleKey, table.archivedAt, table.id),
     index("processes_obligation").on(table.obligationKey),
     index("processes_owner").on(table.ownerId),

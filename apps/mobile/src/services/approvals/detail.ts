@@ -13,6 +13,7 @@ import {
 import { isInList } from "../../database/conditions";
 import { attachments } from "../../database/schema";
 import type { QueryContext } from "../context";
+import { matchPermission } from "../members/conditions";
 import { getRecord, listRecords } from "../records";
 import { summarizeApproval, type ApprovalSummary } from "./list";
 import {
@@ -49,6 +50,7 @@ export async function getApprovalDetail(context: QueryContext, requestId: string
   const isPending = request.status === "pending";
   const canDecide = canDecideRequest(state, context.member);
   const processRequests = await listProcessRequests(context, process.id);
+  const deciders = await listRecords(context, "members", matchPermission("approvals.decide"));
   const ownerIds = [process.id, ...requests.map(({ id }) => id)];
   const files = await listRecords(context, "attachments", isInList(attachments.ownerId, ownerIds));
   return {
@@ -62,6 +64,8 @@ export async function getApprovalDetail(context: QueryContext, requestId: string
     canReassign: canReassignRequest(state, context.member),
     segregationError: isPending ? findSegregationError(state, context.member) : null,
     limitError: isPending ? findRequestLimitError(state, canDecide ? context.member.id : null) : null,
-    replacementApprovers: listEligibleApprovers(state, request).filter(({ id }) => id !== request.approverId),
+    replacementApprovers: listEligibleApprovers({ ...state, members: deciders }, request).filter(
+      ({ id }) => id !== request.approverId,
+    ),
   };
 }

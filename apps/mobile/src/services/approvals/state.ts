@@ -1,10 +1,8 @@
 import type { ApprovalRequest, ApprovalState, Member, Process } from "@ottempera/domain";
-import { or, sql } from "drizzle-orm";
 
 import { isInList } from "../../database/conditions";
 import { approvalRequests, members } from "../../database/schema";
 import type { QueryContext } from "../context";
-import { matchPermission } from "../members/conditions";
 import { listRecords } from "../records";
 
 export type NameById = Record<string, string>;
@@ -35,20 +33,15 @@ export async function listProcessRequests(context: QueryContext, ...processIds: 
 
 /**
  * Reads what `requests` need at once, and returns the function that gives the state of one of them. Its `members` are
- * the participants and whoever can decide.
+ * the participants alone.
  */
 export async function createApprovalStateReader(
   context: QueryContext,
   requests: ApprovalRequest[],
 ): Promise<(request: ApprovalRequest, process: Process) => ApprovalState> {
-  const memberIds = listParticipantIds(requests);
   const processRequests = await listProcessRequests(context, ...requests.map(({ processId }) => processId));
   const organizationState = {
-    members: await listRecords(
-      context,
-      "members",
-      or(isInList(members.id, memberIds), matchPermission("approvals.decide")),
-    ),
+    members: await listRecords(context, "members", isInList(members.id, listParticipantIds(requests))),
     // Only the routing of a new request reads the units.
     units: [],
     delegations: await listRecords(context, "delegations"),

@@ -1,5 +1,5 @@
 // The processes that are exposed to an offense family.
-import { and, desc, eq, isNull, ne, sql, type SQL } from "drizzle-orm";
+import { and, asc, desc, eq, isNull, ne, sql, type SQL } from "drizzle-orm";
 
 import { members, processes, units } from "../../database/schema";
 import type { PageRange, QueryContext } from "../context";
@@ -42,7 +42,7 @@ export function listOffenseProcesses(
 
 /** Those that still lack their protocol or approval come first. */
 export function listProtocolProcesses(context: QueryContext, range: PageRange): Promise<ProcessSummary[]> {
-  return listSummaries(context, requiresProtocol, eq(processes.status, "active"), range);
+  return listSummaries(context, requiresProtocol, asc(processes.isActive), range);
 }
 
 export interface ProtocolCounts {
