@@ -11,7 +11,8 @@ const NODE_ONLY_PROPERTIES = [
     property,
     allowObjects: ["z"],
   })),
-  ...["groupBy", "fromAsync", "withResolvers"].map((property) => ({ property })),
+  ...["Object", "Map"].map((object) => ({ object, property: "groupBy" })),
+  ...["fromAsync", "withResolvers"].map((property) => ({ property })),
   { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
 ].map((restriction) => ({ ...restriction, message: "Hermes may lack this built-in." }));
 
