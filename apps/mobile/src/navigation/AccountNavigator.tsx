@@ -9,7 +9,7 @@ import {
 } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useContext, useEffect, useEffectEvent, useState, type ReactElement } from "react";
-import { BackHandler, Platform } from "react-native";
+import { BackHandler, Platform, useWindowDimensions } from "react-native";
 
 import { OverlayHost } from "../components/ui";
 import { useIsTablet } from "../hooks/useIsTablet";
@@ -21,6 +21,8 @@ import { MainStack } from "./MainStack";
 import type { RouteParams } from "./routes";
 
 const DRAWER_WIDTH = 288;
+/** A permanent drawer narrows to leave the screens the width of a small phone. */
+const MIN_SCREEN_WIDTH = 360;
 const Drawer = createDrawerNavigator();
 
 function useNavigationTheme(): Theme {
@@ -32,6 +34,8 @@ function useNavigationTheme(): Theme {
 export function AccountNavigator(): ReactElement {
   const navigationRef = useNavigationContainerRef<RouteParams>();
   const isTablet = useIsTablet();
+  const { width } = useWindowDimensions();
+  const drawerWidth = isTablet ? Math.min(DRAWER_WIDTH, width - MIN_SCREEN_WIDTH) : DRAWER_WIDTH;
   const [isReady, setIsReady] = useState(false);
   const [stackRoutes, setStackRoutes] = useState<{ name: string; params?: object }[]>([]);
   const rootRoute = stackRoutes[0] ?? { name: "Dashboard" };
@@ -69,7 +73,7 @@ export function AccountNavigator(): ReactElement {
           screenOptions={{
             headerShown: false,
             drawerType: isTablet ? "permanent" : "front",
-            drawerStyle: { width: DRAWER_WIDTH, overflow: "hidden" },
+            drawerStyle: { width: drawerWidth, overflow: "hidden" },
             swipeEnabled: stackRoutes.length <= 1,
           }}
           drawerContent={({ navigation }) => (

@@ -8,26 +8,25 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column, IconButton, Row, Text } from "../components/ui";
 import { useProfile } from "../hooks/useAccount";
 import { useIsTablet } from "../hooks/useIsTablet";
-import { createStyles, spacing } from "../theme";
+import { createStyles, HEADER_HEIGHT, spacing } from "../theme";
 
-const HEADER_HEIGHT = 56;
 // A taller header would leave little room for the content at the largest text sizes.
 const MAX_TITLE_SCALE = 1.4;
 
-/** The navy bar. On the Dashboard it names the organization and the member. */
+/** The navy bar. On the Dashboard it names the organization and the member, unless a permanent drawer does. */
 export function AppHeader({ navigation, route, options, back }: NativeStackHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
   const { organization, member } = useProfile();
-  const isDashboard = route.name === "Dashboard";
+  const showsMembership = route.name === "Dashboard" && !isTablet;
   return (
     <View
       role="banner"
       style={[styles.header, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <Row gap="xs" style={styles.bar}>
+      <Row style={styles.bar}>
         {back && (
           <IconButton icon="arrow-back" color="onHeader" label={t("common.back")} onPress={() => navigation.goBack()} />
         )}
@@ -47,9 +46,9 @@ export function AppHeader({ navigation, route, options, back }: NativeStackHeade
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_TITLE_SCALE}
           >
-            {isDashboard ? organization.name : options.title}
+            {showsMembership ? organization.name : options.title}
           </Text>
-          {isDashboard && (
+          {showsMembership && (
             <Text
               variant="small"
               color="onHeaderSecondary"
@@ -66,6 +65,6 @@ export function AppHeader({ navigation, route, options, back }: NativeStackHeade
 
 const useStyles = createStyles((colors) => ({
   header: { backgroundColor: colors.header },
-  bar: { minHeight: HEADER_HEIGHT, paddingHorizontal: spacing.xs },
-  titles: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  bar: { gap: 0, minHeight: HEADER_HEIGHT, paddingHorizontal: spacing.xs },
+  titles: { paddingLeft: spacing.md, paddingVertical: spacing.xs },
 }));

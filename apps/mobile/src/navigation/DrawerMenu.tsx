@@ -10,7 +10,7 @@ import { useProfile } from "../hooks/useAccount";
 import { useLanguage } from "../hooks/useFormatter";
 import { useRuntime, useSessionState } from "../hooks/useRuntime";
 import { selectMembership } from "../services/session/starting";
-import { createStyles, radius, spacing } from "../theme";
+import { createStyles, HEADER_HEIGHT, radius, spacing } from "../theme";
 import { listDrawerSections, type DrawerEntry } from "./drawerEntries";
 
 interface MenuItemProps {
@@ -60,20 +60,19 @@ export function DrawerMenu({ navigation, rootRoute, onSelect }: DrawerMenuProps)
 
   return (
     <>
-      <Row
-        gap="md"
-        style={[styles.header, { paddingTop: insets.top + spacing.md, paddingLeft: insets.left + spacing.md }]}
-      >
-        <AppMark size={44} />
-        <Column isFlexible>
-          <Text variant="strong" color="onHeader" numberOfLines={2}>
-            {profile.organization.name}
-          </Text>
-          <Text variant="small" color="onHeaderSecondary" numberOfLines={1}>
-            {profile.member.displayName}
-          </Text>
-        </Column>
-      </Row>
+      <View style={[styles.header, { paddingTop: insets.top, paddingLeft: insets.left }]}>
+        <Row style={styles.bar}>
+          <AppMark size={36} />
+          <Column isFlexible>
+            <Text variant="strong" color="onHeader" numberOfLines={2}>
+              {profile.organization.name}
+            </Text>
+            <Text variant="small" color="onHeaderSecondary" numberOfLines={1}>
+              {profile.member.displayName}
+            </Text>
+          </Column>
+        </Row>
+      </View>
       <DrawerContentScrollView contentContainerStyle={[styles.content, { paddingStart: insets.left + spacing.sm }]}>
         {sections.map(({ title, entries }, index) => (
           <View key={index} style={index > 0 && styles.section}>
@@ -106,7 +105,8 @@ export function DrawerMenu({ navigation, rootRoute, onSelect }: DrawerMenuProps)
 }
 
 const useStyles = createStyles((colors) => ({
-  header: { paddingHorizontal: spacing.md, paddingBottom: spacing.md, backgroundColor: colors.header },
+  header: { backgroundColor: colors.header },
+  bar: { minHeight: HEADER_HEIGHT, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   content: { paddingTop: spacing.sm, paddingEnd: spacing.sm },
   section: { marginTop: spacing.sm, paddingTop: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
   sectionLabel: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
@@ -115,6 +115,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: "center",
     gap: spacing.md,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radius.card,
   },
   selectedItem: { backgroundColor: colors.primaryTint },

@@ -84,6 +84,7 @@ export const typography = {
 
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 48;
+export const HEADER_HEIGHT = 56;
 export const MAX_CONTENT_WIDTH = 720;
 export const MIN_TABLET_SIDE = 600;
 export const PRESSED_OPACITY = 0.65;

@@ -8,7 +8,7 @@ export function RoundProgressBar({ recordedCount, assetCount }: RoundProgress): 
   const { t } = useTranslation();
   return (
     <Column gap="xs">
-      <Row justify="space-between">
+      <Row justify="space-between" isWrapping style={{ rowGap: 0 }}>
         <Text variant="small" color="textSecondary">
           {t("field.round.checkedAssets")}
         </Text>

@@ -3,11 +3,12 @@ import { RefreshControl, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useCanPinFooter } from "../../hooks/useCanPinFooter";
 import type { Refresh } from "../../hooks/useRefresh";
 import { createStyles, MAX_CONTENT_WIDTH, spacing } from "../../theme";
 
 interface PageProps {
-  /** The screen's main action. It stays in view, above the keyboard and the home bar. */
+  /** The screen's main action. Where there is room, it stays in view above the keyboard and the home bar. */
   footer?: ReactNode;
   refresh?: Refresh;
   children: ReactNode;
@@ -18,21 +19,23 @@ export function Page({ footer, refresh, children }: PageProps): ReactElement {
   const styles = usePageStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const isFooterPinned = useCanPinFooter() && !!footer;
   return (
     <>
       <KeyboardAwareScrollView
         keyboardShouldPersistTaps="handled"
-        bottomOffset={footerHeight + spacing.lg}
+        bottomOffset={(isFooterPinned ? footerHeight : 0) + spacing.lg}
         refreshControl={refresh && <RefreshControl {...refresh} />}
         contentContainerStyle={[
           styles.column,
           styles.content,
-          { paddingBottom: spacing.xxl + (footer ? 0 : insets.bottom) },
+          { paddingBottom: spacing.xxl + (isFooterPinned ? 0 : insets.bottom) },
         ]}
       >
         {children}
+        {!!footer && !isFooterPinned && <View style={styles.footerContent}>{footer}</View>}
       </KeyboardAwareScrollView>
-      {!!footer && (
+      {isFooterPinned && (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
           style={[styles.footer, { paddingBottom: insets.bottom }]}

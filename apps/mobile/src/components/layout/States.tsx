@@ -2,7 +2,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { createStyles, MAX_CONTENT_WIDTH, radius, spacing } from "../../theme";
@@ -43,12 +43,14 @@ export function FailedState({ error, onRetry }: { error: unknown; onRetry: () =>
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   return (
-    <EmptyState
-      illustration="failed"
-      title={t("common.loadFailed")}
-      message={getErrorMessage(error)}
-      action={{ label: t("common.retry"), onPress: onRetry }}
-    />
+    <ScrollView alwaysBounceVertical={false} style={{ flexGrow: 0 }}>
+      <EmptyState
+        illustration="failed"
+        title={t("common.loadFailed")}
+        message={getErrorMessage(error)}
+        action={{ label: t("common.retry"), onPress: onRetry }}
+      />
+    </ScrollView>
   );
 }
 

@@ -68,13 +68,13 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = createStyles((colors) => ({
-  touchArea: { justifyContent: "center", flexShrink: 1 },
+  touchArea: { justifyContent: "center", flexShrink: 1, paddingVertical: spacing.xs },
   chip: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm - 1,
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: radius.round,
+    borderRadius: radius.sheet,
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },

@@ -67,20 +67,20 @@ export function DetailRow({ label, value, onPress }: DetailRowProps): ReactEleme
   }
   const Container = onPress ? Touchable : View;
   return (
-    <Container accessible style={styles.detailRow} onPress={onPress && (() => onPress())}>
-      <Column isFlexible style={!hasLargeText && styles.columns}>
-        <Text variant="small" color="textSecondary" style={!hasLargeText && styles.label}>
-          {label}
-        </Text>
-        <Text
-          variant={onPress ? "label" : "small"}
-          color={onPress ? "primary" : "text"}
-          style={!hasLargeText && styles.value}
-        >
+    <Container
+      accessible
+      style={[styles.detailRow, !hasLargeText && styles.columns]}
+      onPress={onPress && (() => onPress())}
+    >
+      <Text variant="small" color="textSecondary" style={!hasLargeText && styles.label}>
+        {label}
+      </Text>
+      <Row isFlexible={!hasLargeText}>
+        <Text variant={onPress ? "label" : "small"} color={onPress ? "primary" : "text"} style={styles.value}>
           {value}
         </Text>
-      </Column>
-      {onPress && <Icon name="chevron-right" />}
+        {onPress && <Icon name="chevron-right" />}
+      </Row>
     </Container>
   );
 }
@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     minHeight: CONTROL_HEIGHT,
     paddingVertical: spacing.sm,
   },
-  detailRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingVertical: spacing.sm },
+  detailRow: { justifyContent: "center", paddingVertical: spacing.sm },
   columns: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   label: { width: "36%", flexShrink: 0 },
   value: { flex: 1, minWidth: 0 },

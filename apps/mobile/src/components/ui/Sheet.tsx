@@ -7,6 +7,7 @@ import { IconButton } from "./Button";
 import { ModalLayer, type ModalLayerProps } from "./ModalLayer";
 import { Row } from "./Stack";
 import { Text } from "./Text";
+import { useCanPinFooter } from "../../hooks/useCanPinFooter";
 import { createStyles, radius, spacing } from "../../theme";
 
 const MAX_SHEET_WIDTH = 560;
@@ -22,6 +23,8 @@ export function Sheet({ title, onClose, isForm, isTall = false, footer, children
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const canPinFooter = useCanPinFooter();
+  const footerView = !!footer && <View style={styles.footer}>{footer}</View>;
   return (
     <ModalLayer placement="flex-end" onClose={onClose} isForm={isForm}>
       <View style={[styles.sheet, { flexGrow: isTall ? 1 : 0, paddingBottom: insets.bottom }]}>
@@ -31,10 +34,11 @@ export function Sheet({ title, onClose, isForm, isTall = false, footer, children
           </Text>
           <IconButton icon="close" label={t("common.close")} onPress={onClose} />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <View style={styles.content}>{children}</View>
+          {!canPinFooter && footerView}
         </ScrollView>
-        {!!footer && <View style={styles.footer}>{footer}</View>}
+        {canPinFooter && footerView}
       </View>
     </ModalLayer>
   );

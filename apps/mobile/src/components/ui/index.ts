@@ -11,6 +11,7 @@ export * from "./Notice";
 export * from "./OverlayHost";
 export * from "./ProgressBar";
 export * from "./Sheet";
+export * from "./Spinner";
 export * from "./Stack";
 export * from "./Switch";
 export * from "./Text";

@@ -53,6 +53,7 @@ export const activities = {
     item: "Item {{number}}",
     addItem: "Add item",
     mandatory: "Mandatory",
+    notChecked: "Not checked",
     outcome: "Outcome of {{item}}",
     failedHint: "A failed item opens a non-conformity on completion.",
   },

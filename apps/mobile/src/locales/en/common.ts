@@ -1,7 +1,5 @@
 export const common = {
   appName: "Ottempera",
-  add: "Add",
-  all: "All",
   archive: "Archive",
   back: "Back",
   cancel: "Cancel",
@@ -16,10 +14,8 @@ export const common = {
   loading: "Loading",
   moreActions: "More actions",
   no: "No",
-  none: "None",
   openMenu: "Open menu",
   openSettings: "Open system settings",
-  reason: "Reason",
   reassignNeeded: "Reassign needed",
   remove: "Remove",
   removeItem: "Remove {{name}}",

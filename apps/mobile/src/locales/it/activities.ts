@@ -55,6 +55,7 @@ export const activities: typeof english = {
     item: "Voce {{number}}",
     addItem: "Aggiungi voce",
     mandatory: "Obbligatoria",
+    notChecked: "Non verificata",
     outcome: "Esito di {{item}}",
     failedHint: "Una voce non conforme apre una non conformità al completamento.",
   },

@@ -2,8 +2,6 @@ import type { common as english } from "../en/common";
 
 export const common: typeof english = {
   appName: "Ottempera",
-  add: "Aggiungi",
-  all: "Tutti",
   archive: "Archivia",
   back: "Indietro",
   cancel: "Annulla",
@@ -18,10 +16,8 @@ export const common: typeof english = {
   loading: "Caricamento",
   moreActions: "Altre azioni",
   no: "No",
-  none: "Nessuno",
   openMenu: "Apri il menu",
   openSettings: "Apri le impostazioni di sistema",
-  reason: "Motivo",
   reassignNeeded: "Da riassegnare",
   remove: "Rimuovi",
   removeItem: "Rimuovi {{name}}",

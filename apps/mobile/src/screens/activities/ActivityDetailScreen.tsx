@@ -26,7 +26,9 @@ function ActivityDetailView({ detail }: { detail: ActivityDetail }): ReactElemen
   const language = useLanguage();
   const getErrorMessage = useErrorMessage();
   const { activity, process, attachments, completionBlockers } = detail;
-  const expectedEvidence = findObligation(process.obligationKey)?.evidence[language];
+  const expectedEvidence = activity.requiresEvidence
+    ? findObligation(process.obligationKey)?.evidence[language]
+    : undefined;
   const isFinished = isActivityFinished(activity);
   const isPerformable = !isFinished && canPerformActivity(member, activity);
 

@@ -1,10 +1,18 @@
-import { checklistOutcomeSchema, type Activity, type ChecklistItem, type ChecklistOutcome } from "@ottempera/domain";
+import {
+  checklistOutcomeSchema,
+  isActivityFinished,
+  type Activity,
+  type ChecklistItem,
+  type ChecklistOutcome,
+} from "@ottempera/domain";
 import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { OptionSheet } from "../../components/fields";
-import { Checkbox, Column, Icon, ListRow, Row, Section, StatusBadge, Touchable } from "../../components/ui";
+import { Badge, Checkbox, Column, Icon, ListRow, Row, Section, StatusBadge, Touchable } from "../../components/ui";
 import { useCommand } from "../../hooks/useCommand";
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { answerChecklistItem } from "../../services/activities/commands";
 
 // Memoized, and queries keep unchanged items identical, so a tap renders its own row alone.
@@ -23,9 +31,10 @@ const AnswerRow = memo(function AnswerRow({
     label: t(`values.status.${value}`),
     description: value === "failed" ? t("activities.checklist.failedHint") : undefined,
   }));
+  const isOutcomeBelow = useHasLargeText() && item.outcome !== null;
   return (
-    <Row>
-      <Column isFlexible>
+    <Row isWrapping={isOutcomeBelow} justify="flex-end" style={styles.row}>
+      <Column style={isOutcomeBelow ? styles.fullLine : styles.sharedLine}>
         <Checkbox
           label={item.text}
           description={item.mandatory ? t("activities.checklist.mandatory") : undefined}
@@ -37,7 +46,7 @@ const AnswerRow = memo(function AnswerRow({
         aria-label={t("activities.checklist.outcome", { item: item.text })}
         aria-valuetext={item.outcome ? t(`values.status.${item.outcome}`) : undefined}
         onPress={() => setIsChoosingOutcome(true)}
-        style={{ flexDirection: "row", alignItems: "center", justifyContent: "flex-end", maxWidth: "45%" }}
+        style={styles.outcomeButton}
       >
         {item.outcome && <StatusBadge status={item.outcome} />}
         <Icon name="expand-more" />
@@ -81,10 +90,23 @@ export function ChecklistSection({
             key={item.id}
             title={item.text}
             description={item.mandatory ? t("activities.checklist.mandatory") : null}
-            accessory={item.outcome && <StatusBadge status={item.outcome} />}
+            accessory={
+              item.outcome ? (
+                <StatusBadge status={item.outcome} />
+              ) : (
+                isActivityFinished(activity) && <Badge label={t("activities.checklist.notChecked")} tone="neutral" />
+              )
+            }
           />
         ),
       )}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { rowGap: 0 },
+  sharedLine: { flex: 1 },
+  fullLine: { width: "100%" },
+  outcomeButton: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end" },
+});

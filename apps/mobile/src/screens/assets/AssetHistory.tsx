@@ -2,13 +2,13 @@
 import type { Survey } from "@ottempera/domain";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
 
 import { PhotoSection } from "../../components/field/PhotoSection";
 import { useSelectionText } from "../../components/fields";
-import { Button, Column, Icon, Row, Section, StatusBadge, Text, Touchable } from "../../components/ui";
+import { Button, Column, Icon, Row, Section, Spinner, StatusBadge, Text, Touchable } from "../../components/ui";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useFormatter } from "../../hooks/useFormatter";
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { usePagedServerQuery, type PagedQuery } from "../../hooks/useQueries";
 import type { AssetDetail } from "../../services/assets/detail";
 import { fetchAssetPhotos, fetchSurveys, mergeHistory } from "../../services/surveys/history";
@@ -23,12 +23,13 @@ interface HistoryStatusProps {
 
 function HistoryStatus({ query, kind, isEmpty }: HistoryStatusProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   if (query.isPending) {
-    return <ActivityIndicator aria-busy aria-label={t("common.loading")} />;
+    return <Spinner />;
   }
   if (query.isError || isEmpty) {
     return (
-      <Row justify="space-between">
+      <Row justify="space-between" isWrapping={hasLargeText}>
         <Text variant="small" color="textSecondary">
           {t(`field.history.${kind}.${query.isError ? "failed" : "empty"}`)}
         </Text>

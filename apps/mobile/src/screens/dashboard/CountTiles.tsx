@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Card, IconTile, Row, Text, type IconName } from "../../components/ui";
 import { usePermission } from "../../hooks/useAccount";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import type { Dashboard } from "../../services/dashboard";
 import type { Tone } from "../../theme";
 
@@ -16,8 +17,9 @@ interface CountTileProps {
 }
 
 function CountTile({ label, count, icon, tone, onPress }: CountTileProps): ReactElement {
+  const flexBasis = useHasLargeText() ? "100%" : "40%";
   return (
-    <Card gap="xs" label={`${label}: ${count}`} onPress={onPress} style={{ flexGrow: 1, flexBasis: "40%" }}>
+    <Card gap="xs" label={`${label}: ${count}`} onPress={onPress} style={{ flexGrow: 1, flexBasis }}>
       <Row justify="space-between">
         <Text variant="display">{count}</Text>
         <IconTile name={icon} tone={count > 0 ? tone : "neutral"} />

@@ -25,9 +25,9 @@ function DashboardView({ dashboard }: { dashboard: Dashboard }): ReactElement {
   return (
     <Page refresh={useRefresh()}>
       <SyncLine />
-      <ReassignmentNotice />
       {dashboard.hasSites && <ScanCard />}
       {hasCounts && <CountTiles dashboard={dashboard} />}
+      <ReassignmentNotice />
       <AcknowledgementNotice />
       {hasActivities ? (
         <ComplianceCard compliance={dashboard.compliance} />

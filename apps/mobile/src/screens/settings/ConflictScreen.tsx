@@ -10,6 +10,7 @@ import { useAccount } from "../../hooks/useAccount";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAsyncAction } from "../../hooks/useCommand";
 import { useFormatter } from "../../hooks/useFormatter";
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { useOutboxText } from "../../hooks/useOutboxText";
 import { useCacheQuery } from "../../hooks/useQueries";
 import { runCommand } from "../../services/context";
@@ -21,8 +22,12 @@ import type { ScreenProps } from "../routeTypes";
 
 function ValueBox({ label, value, tone }: { label: string; value: string; tone: Tone }): ReactElement {
   const { fill } = useColors().tones[tone];
+  const flexBasis = useHasLargeText() ? "100%" : "40%";
   return (
-    <Column accessible isFlexible style={{ padding: spacing.sm, borderRadius: radius.card, backgroundColor: fill }}>
+    <Column
+      accessible
+      style={{ flexGrow: 1, flexBasis, padding: spacing.sm, borderRadius: radius.card, backgroundColor: fill }}
+    >
       <Text variant="caption" color={tone}>
         {label}
       </Text>
@@ -46,7 +51,7 @@ function ConflictDetail({ conflict }: { conflict: Conflict }): ReactElement {
     navigation.goBack();
   });
   const footer = (
-    <Row>
+    <Row isWrapping>
       <DiscardButton position={item.position} />
       <Button label={t("settings.conflict.reapply")} isFlexible onPress={reapplyAction.run} />
     </Row>
@@ -66,7 +71,7 @@ function ConflictDetail({ conflict }: { conflict: Conflict }): ReactElement {
         {differences.map(({ label, from, to }, index) => (
           <Column key={index} gap="xs">
             <Text variant="label">{label}</Text>
-            <Row align="stretch">
+            <Row align="stretch" isWrapping>
               <ValueBox label={t("settings.conflict.serverValue")} value={from ?? "—"} tone="neutral" />
               <ValueBox label={t("settings.conflict.draftValue")} value={to} tone="info" />
             </Row>

@@ -47,7 +47,7 @@ export function RejectionActions({ item }: { item: OutboxItem }): ReactElement {
   return (
     <>
       <OpenRecordButton item={item} />
-      <Row>
+      <Row isWrapping>
         <DiscardButton position={item.position} />
         <Button
           label={t("common.retry")}
