@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { DeviceEventEmitter, Platform } from "react-native";
 
-import { enterText, openAppAs, openDrawerEntry, pressControl, selectOption } from "../support/app";
+import { enterText, listDrawerEntries, openAppAs, openDrawerEntry, pressControl, selectOption } from "../support/app";
+import { updateMemberAsAdmin } from "../support/approvals";
 import { createCompany } from "../support/company";
 import { fetchItems } from "../support/field";
 import { buildChecklistItem, createActivity, createSite } from "../support/records";
@@ -76,6 +77,29 @@ it("opens the drawer entry once a form's edits are discarded", async () => {
   await pressControl("Discard");
 
   expect(await screen.findByTestId("screen-SiteList")).toBeVisible();
+});
+
+it("stops reopening an interrupted form whose record is no longer available", async () => {
+  await editTitle();
+  await updateMemberAsAdmin(company, company.officer, { role: "operator" });
+  await phone.triggerSync();
+  await waitFor(() => expect(listDrawerEntries()).not.toContain("Audit log"));
+  await phone.restartApp();
+  await screen.findByText("This could not be loaded");
+  await pressControl("Back");
+
+  await phone.restartApp();
+
+  expect(await screen.findByText("No activities yet")).toBeVisible();
+});
+
+it("blocks the screen until picked photos are stored", async () => {
+  phone.adapters.mediaPicker.pickPhotos = () => new Promise(() => undefined);
+  await pressControl("Fire drill");
+
+  await pressControl("Gallery");
+
+  expect(screen.getByLabelText("Complete", { includeHiddenElements: true })).not.toBeVisible();
 });
 
 describe("after a screen crashes", () => {

@@ -15,6 +15,8 @@ export type FileSource = "camera" | "gallery" | "pdf";
 
 interface FilePicker {
   pickFiles: (source: FileSource) => Promise<unknown>;
+  /** True from the tap until the picked files are resized and stored. */
+  isPicking: boolean;
   isCameraDenied: boolean;
 }
 
@@ -66,5 +68,5 @@ export function useFilePicker(maxCount: number, onStored: (files: StoredFile[]) 
   });
   useEffect(() => void recoverPhotos(), []);
 
-  return { pickFiles: pickAction.run, isCameraDenied };
+  return { pickFiles: pickAction.run, isPicking: pickAction.isRunning, isCameraDenied };
 }

@@ -33,7 +33,7 @@ function PhotoThumbnail({ file }: { file: ListedFile }): ReactElement {
   const uriQuery = useServerQuery(["getUri", file.key], file.getUri);
   const shareAction = useShareAction(file);
   const footer = (
-    <Row>
+    <Row isWrapping>
       {file.onRemove && <Button label={t("common.remove")} variant="danger" isFlexible onPress={file.onRemove} />}
       <Button label={t("common.files.share")} variant="secondary" isFlexible onPress={shareAction.run} />
     </Row>

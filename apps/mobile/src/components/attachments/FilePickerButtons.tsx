@@ -9,7 +9,7 @@ import { useFilePicker, type FileSource } from "../../hooks/useFilePicker";
 import { useHasLargeText } from "../../hooks/useHasLargeText";
 import { useAdapters } from "../../hooks/useRuntime";
 import { createStyles, radius, spacing } from "../../theme";
-import { Column, Icon, Notice, Text, Touchable, type IconName } from "../ui";
+import { BlockingSpinner, Column, Icon, Notice, Text, Touchable, type IconName } from "../ui";
 
 const ICON_BY_SOURCE: Record<FileSource, IconName> = {
   camera: "photo-camera",
@@ -30,7 +30,7 @@ export function FilePickerButtons({ sources, fileCount, onStored }: FilePickerBu
   const hasLargeText = useHasLargeText();
   const { system } = useAdapters();
   const remainingCount = MAX_ATTACHMENTS_PER_RECORD - fileCount;
-  const { pickFiles, isCameraDenied } = useFilePicker(remainingCount, onStored);
+  const { pickFiles, isPicking, isCameraDenied } = useFilePicker(remainingCount, onStored);
   return (
     <Column gap="sm">
       <View style={[styles.sources, !hasLargeText && styles.row]}>
@@ -50,6 +50,8 @@ export function FilePickerButtons({ sources, fileCount, onStored }: FilePickerBu
           </Touchable>
         ))}
       </View>
+      {/* Resizing takes seconds, and a record saved meanwhile would lack the photos. */}
+      {isPicking && <BlockingSpinner />}
       {isCameraDenied && (
         <Notice
           tone="warning"
