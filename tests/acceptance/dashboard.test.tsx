@@ -33,7 +33,9 @@ it("counts and lists yesterday's activity as overdue after the nightly job", asy
 
   await pressControl("Overdue: 1");
 
-  expect(await screen.findByRole("button", { name: /Due yesterday.*Overdue.*Send the waste report/ })).toBeVisible();
+  expect(await screen.findByRole("button", { name: "Send the waste report" })).toHaveTextContent(
+    /Due yesterday.*Overdue/,
+  );
   expect(screen.queryByText("Later work")).toBeNull();
 });
 

@@ -54,8 +54,8 @@ it("lists each organization with the user's role in it", async () => {
 
   await signIn(company.officer);
 
-  expect(await screen.findByRole("button", { name: /Acme Srl.*Compliance officer/ })).toBeVisible();
-  expect(screen.getByRole("button", { name: /Beta Spa.*Supervisory body/ })).toBeVisible();
+  expect(await screen.findByRole("button", { name: "Acme Srl" })).toHaveTextContent(/Compliance officer/);
+  expect(screen.getByRole("button", { name: "Beta Spa" })).toHaveTextContent(/Supervisory body/);
 });
 
 it("shows none of the previous organization's records after a switch", async () => {
