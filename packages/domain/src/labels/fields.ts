@@ -96,7 +96,7 @@ const RECORD_FIELDS: Record<string, FieldDefinition> = {
   createdBy: { en: "Created by", it: "Autore", formatValue: formatMemberId },
   decidedAt: { en: "Decided on", it: "Data della decisione", formatValue: formatTimestamp },
   decidedBy: { en: "Decided by", it: "Decisa da", formatValue: formatMemberId },
-  delegateId: { en: "Substitute", it: "Delegato", formatValue: formatMemberId },
+  delegateId: { en: "Substitute", it: "Sostituto", formatValue: formatMemberId },
   delegatorId: { en: "Delegated by", it: "Delegante", formatValue: formatMemberId },
   description: { en: "Description", it: "Descrizione", formatValue: String },
   disciplinaryNote: { en: "Disciplinary note", it: "Nota disciplinare", formatValue: String },

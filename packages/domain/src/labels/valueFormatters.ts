@@ -70,8 +70,13 @@ export function formatNumber(value: number, { language }: LanguageContext): stri
   return value.toLocaleString(LOCALE_BY_LANGUAGE[language].code, { maximumFractionDigits: 6 });
 }
 
+/** Italian groups a four-digit amount only when `useGrouping` is explicit. */
 export function formatMoney(cents: number, { language }: LanguageContext): string {
-  return (cents / 100).toLocaleString(LOCALE_BY_LANGUAGE[language].code, { style: "currency", currency: "EUR" });
+  return (cents / 100).toLocaleString(LOCALE_BY_LANGUAGE[language].code, {
+    style: "currency",
+    currency: "EUR",
+    useGrouping: true,
+  });
 }
 
 export function formatFileSize(byteCount: number, context: LanguageContext): string {
