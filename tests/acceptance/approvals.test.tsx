@@ -18,8 +18,8 @@ beforeEach(async () => {
   company = await createCompany({ now: "2027-01-15T09:00:00Z" });
 });
 
-async function openRequestAsApprover() {
-  const request = await createPendingRequest(company, { title: "New compressor" });
+async function openRequestAsApprover(fields = {}) {
+  const request = await createPendingRequest(company, { title: "New compressor", ...fields });
   const phone = await openAppAs(company, company.approver);
   await openDrawerEntry("Approvals");
   await pressControl("New compressor");
@@ -125,7 +125,7 @@ it("creates and revokes a delegation", async () => {
   await pressControl("Delegations");
   await pressControl("New delegation");
   await selectOption("Substitute", "Test officer");
-  await selectDate("To", "2027-01-20");
+  await selectDate("Last day", "2027-01-20");
   await pressControl("Save");
   await screen.findByText("In force");
 
@@ -154,6 +154,14 @@ it("shows on a pending process that its amount is over the approver's limit", as
   await pressControl("New compressor");
 
   expect(await screen.findByText(/^The amount is above the approval limit of Test approver/)).toBeVisible();
+});
+
+it("warns an approver that an approval over their limit would be reported", async () => {
+  await openRequestAsApprover({ amountCents: 100_000 });
+
+  await pressControl("Approve");
+
+  expect(await screen.findByText(/would be refused and reported to the supervisory body/)).toBeOnTheScreen();
 });
 
 it("leads an admin from a step without an approver to an invitation with the step's role", async () => {

@@ -91,7 +91,7 @@ it("shows an auditor the approval limits without edit controls", async () => {
   await createUnit(company, { name: "Production" });
   await openRecordOfEvent("Test admin added the unit “Production”");
 
-  await selectOption("More actions", "Approval limits");
+  await pressControl("Approval limits");
 
   expect(await screen.findAllByText("No spending power")).toHaveLength(3);
   expect(screen.queryAllByRole("button", { name: /No spending power/ })).toHaveLength(0);

@@ -48,7 +48,7 @@ it("presets the offence family of a process created from the risk map", async ()
   await openControlsAs(company.officer);
   await selectOption("Risk map", "Organised crime");
 
-  await selectOption("Link a process", "New process");
+  await selectOption("Link a process", "Create a new process…");
   await enterText("Title", "Supplier selection");
   await pressControl("Save");
 

@@ -95,7 +95,7 @@ it("saves a template with its steps in the chosen order and a default activity",
   await selectOption("Approver role", "Approver");
   await pressControl("Add step");
   await enterText("Step 2", "Collect quotes");
-  await pressControl("Move step 2 up");
+  await pressControl("Move before step 1");
   await pressControl("Add activity");
   await enterText("Activity 1", "Check the invoice");
   await pressControl("Save");

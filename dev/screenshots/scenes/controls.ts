@@ -27,7 +27,7 @@ export const controlScenes: Record<string, Scene> = {
     await saveScreenshot("closed");
   },
 
-  async "controls-risk-map"({ t, signIn, openDrawerEntry, pressControl, saveScreenshot }) {
+  async "controls-risk-map"({ t, signIn, openDrawerEntry, pressControl, enterText, saveScreenshot }) {
     await signIn(TEST_EMAIL_BY_ROLE.officer);
     await openDrawerEntry(t("navigation.controls"));
     await saveScreenshot("hub");
@@ -42,6 +42,8 @@ export const controlScenes: Record<string, Scene> = {
       await saveScreenshot(status);
       await pressControl(t("common.back"));
     }
+    await enterText(t("common.search"), "xyz");
+    await saveScreenshot("no-match");
   },
 
   async "controls-auditor"({ t, signIn, openDrawerEntry, pressControl, saveScreenshot }) {
@@ -78,6 +80,12 @@ export const controlScenes: Record<string, Scene> = {
     await saveScreenshot("hub");
     await pressControl(t("controls.gaps.noChannel"));
     await saveScreenshot("channel-form");
+    await pressControl(t("common.back"));
+    await pressControl(t("controls.protocols.title"));
+    await saveScreenshot("no-protocols");
+    await pressControl(t("common.back"));
+    await pressControl(t("controls.feed.title"));
+    await saveScreenshot("empty-feed");
     await pressControl(t("common.back"));
     await pressControl(t("controls.gaps.noModel"));
     await saveScreenshot("no-model");

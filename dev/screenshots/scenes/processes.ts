@@ -1,6 +1,9 @@
 import { NEW_ADMIN_EMAIL, TEST_EMAIL_BY_ROLE } from "../../logins";
 import type { Scene } from "../driver";
 
+const LONG_TITLE =
+  "Acquisto di un carrello elevatore elettrico con batteria al litio e contratto di manutenzione quinquennale full service";
+
 export const processScenes: Record<string, Scene> = {
   async "processes-officer"({ t, signIn, openDrawerEntry, pressControl, enterText, saveScreenshot }) {
     await signIn(TEST_EMAIL_BY_ROLE.officer);
@@ -42,6 +45,20 @@ export const processScenes: Record<string, Scene> = {
     await enterText(t("processes.amountInEuros"), "1.250,50");
     await pressControl(t("common.save"));
     await saveScreenshot("return-to-draft");
+  },
+
+  async "processes-sole-admin"({ t, signIn, openDrawerEntry, pressControl, enterText, saveScreenshot }) {
+    await signIn(NEW_ADMIN_EMAIL);
+    await openDrawerEntry(t("navigation.approvals"));
+    await pressControl(t("approvals.new"));
+    await enterText(t("processes.title"), LONG_TITLE);
+    await pressControl(t("common.save"));
+    await saveScreenshot("no-approver");
+    await pressControl(t("common.back"));
+    await pressControl(t("approvals.delegations.title"));
+    await saveScreenshot("no-delegations");
+    await pressControl(t("approvals.delegations.new"));
+    await saveScreenshot("no-substitute");
   },
 
   async "processes-templates"({ t, signIn, openDrawerEntry, pressControl, saveScreenshot }) {

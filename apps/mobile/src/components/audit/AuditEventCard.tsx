@@ -86,7 +86,7 @@ export function AuditEventCard({ event, badges }: AuditEventCardProps): ReactEle
             {badges ?? <Badge label={actionName} tone={TONE_BY_ACTION[event.action] ?? "neutral"} />}
           </Row>
         </Row>
-        <Text>{sentence}</Text>
+        <Text numberOfLines={5}>{sentence}</Text>
         {changes.length > 0 && (
           <Column>
             {previewedChanges.map((change, index) => (

@@ -79,10 +79,12 @@ export const approvals = {
     revoked: "Delegation revoked",
     noCandidates: "Nobody can be your substitute yet",
     noCandidatesHint: "A substitute is another administrator, compliance officer or approver.",
+    startDate: "First day",
+    endDate: "Last day",
   },
   errors: {
     self_approval_forbidden:
-      "Segregation of duties: the requester and the process owner cannot decide this request. Another person must.",
+      "Segregation of duties: someone other than the requester and the process owner must decide.",
     repeated_approval_forbidden:
       "Segregation of duties: {{name}} approved an earlier step. Another person must decide this one.",
     approval_limit_exceeded:
@@ -104,4 +106,5 @@ export const approvals = {
   },
   new: "Request an authorisation",
   changeLimit: "Change the limit",
+  overLimitHint: "The amount is above the limit: this approval would be refused and reported to the supervisory body.",
 };

@@ -6,11 +6,11 @@ export const controls = {
   supervision: "Supervision",
   limitsSummary: "People with spending power: {{memberCount}}",
   approvals: "Approvals and delegations",
-  approvalsSummary: "Nobody approves their own request",
+  approvalsSummary: "Segregation of duties",
   obligations: "231 obligations and standards",
   obligationsSummary: "Recurring duties and ISO clauses",
   violations: "Violations of the model",
-  violationsSummary: "Disciplinary system, art. 6(2)(e)",
+  violationsSummary: "Disciplinary system",
   gaps: {
     title: "Gaps",
     none: "The app finds no gap in the data that it checks.",
@@ -59,6 +59,7 @@ export const controls = {
     revokeTitle: "Revoke this exclusion?",
     linkProcess: "Link a process",
     processLinked: "Process linked",
+    createProcess: "Create a new process…",
   },
   protocols: {
     title: "Decision protocols",
@@ -131,7 +132,7 @@ export const controls = {
   },
   feed: {
     title: "Supervisory feed",
-    summary: "Exceptions and changes, from the audit log",
+    summary: "Exceptions and changes",
     introduction: "What the supervisory body is told (art. 6(2)(d)). Its members also get an e-mail every Monday.",
     kind: "Type of event",
     empty: "No event to report",
@@ -139,7 +140,7 @@ export const controls = {
   },
   export: {
     title: "Evidence export",
-    summary: "A verifiable archive for a period",
+    summary: "A verifiable ZIP archive",
     contents: "In the ZIP archive",
     report: "A summary report in PDF",
     lists: "Activities, approvals and non-conformities",

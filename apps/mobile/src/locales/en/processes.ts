@@ -96,7 +96,7 @@ export const processes = {
   errors: {
     template_steps_locked: "Only an administrator can change the type and the steps copied from a template.",
     owner_read_only: "{{name}} has read-only access and cannot own a process.",
-    process_frozen: "The process cannot be edited while it awaits approval. The requester can withdraw the request.",
+    process_frozen: "The process cannot be edited until its request is decided or withdrawn.",
     process_not_draft: "Only a draft can be submitted for approval.",
     process_changes_unsent:
       "This process has changes that have not reached the server. Check the pending changes in Settings.",

@@ -80,10 +80,12 @@ export const approvals: typeof english = {
     revoked: "Delega revocata",
     noCandidates: "Nessuno può ancora sostituirti",
     noCandidatesHint: "Il sostituto è un altro amministratore, responsabile compliance o approvatore.",
+    startDate: "Primo giorno",
+    endDate: "Ultimo giorno",
   },
   errors: {
     self_approval_forbidden:
-      "Separazione dei compiti: il richiedente e il responsabile del processo non possono decidere questa richiesta. Deve farlo un'altra persona.",
+      "Separazione dei compiti: decide una persona diversa dal richiedente e dal responsabile del processo.",
     repeated_approval_forbidden:
       "Separazione dei compiti: {{name}} ha approvato una fase precedente. Questa va decisa da un'altra persona.",
     approval_limit_exceeded:
@@ -104,4 +106,5 @@ export const approvals: typeof english = {
   },
   new: "Richiedi un'autorizzazione",
   changeLimit: "Modifica il limite",
+  overLimitHint: "L'importo supera il limite: l'approvazione verrebbe bloccata e segnalata all'Organismo di Vigilanza.",
 };

@@ -8,11 +8,11 @@ export const controls: typeof english = {
   supervision: "Vigilanza",
   limitsSummary: "Persone con potere di spesa: {{memberCount}}",
   approvals: "Approvazioni e deleghe",
-  approvalsSummary: "Nessuno approva le proprie richieste",
+  approvalsSummary: "Separazione dei compiti",
   obligations: "Adempimenti 231 e norme",
   obligationsSummary: "Scadenze ricorrenti e punti ISO",
   violations: "Violazioni del Modello",
-  violationsSummary: "Sistema disciplinare, art. 6, c. 2, lett. e",
+  violationsSummary: "Sistema disciplinare",
   gaps: {
     title: "Lacune",
     none: "L'app non rileva lacune nei dati che controlla.",
@@ -62,6 +62,7 @@ export const controls: typeof english = {
     revokeTitle: "Revocare l'esclusione?",
     linkProcess: "Collega un processo",
     processLinked: "Processo collegato",
+    createProcess: "Crea un nuovo processo…",
   },
   protocols: {
     title: "Protocolli decisionali",
@@ -137,7 +138,7 @@ export const controls: typeof english = {
   },
   feed: {
     title: "Flussi verso l'OdV",
-    summary: "Anomalie e modifiche, dal registro di audit",
+    summary: "Anomalie e modifiche rilevanti",
     introduction:
       "Le informazioni per l'Organismo di Vigilanza (art. 6, c. 2, lett. d), inviate anche per e-mail ogni lunedì.",
     kind: "Tipo di evento",
@@ -146,7 +147,7 @@ export const controls: typeof english = {
   },
   export: {
     title: "Esportazione evidenze",
-    summary: "Un archivio verificabile per un periodo",
+    summary: "Un archivio ZIP verificabile",
     contents: "Nell'archivio ZIP",
     report: "Un rapporto di sintesi in PDF",
     lists: "Attività, approvazioni e non conformità",

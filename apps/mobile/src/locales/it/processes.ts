@@ -98,8 +98,7 @@ export const processes: typeof english = {
   errors: {
     template_steps_locked: "Solo un amministratore può modificare il tipo e le fasi copiati da uno schema.",
     owner_read_only: "{{name}} ha accesso in sola lettura e non può essere responsabile di un processo.",
-    process_frozen:
-      "Il processo non è modificabile mentre è in approvazione. Il richiedente può ritirare la richiesta.",
+    process_frozen: "Il processo non è modificabile finché la richiesta non è decisa o ritirata.",
     process_not_draft: "Solo una bozza può essere inviata in approvazione.",
     process_changes_unsent:
       "Alcune modifiche a questo processo non sono arrivate al server. Controlla le modifiche in attesa nelle Impostazioni.",

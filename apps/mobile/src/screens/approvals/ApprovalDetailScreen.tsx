@@ -22,10 +22,9 @@ function ApprovalDetailView({ detail }: { detail: ApprovalDetail }): ReactElemen
   const { member } = useProfile();
   const refresh = useRefresh();
   const [isReassigning, setIsReassigning] = useState(false);
-  const { request, process, nameById, canDecide, isCurrentSubmission } = detail;
+  const { request, process, nameById, canDecide, canReassign, isCurrentSubmission } = detail;
   const isPending = request.status === "pending";
   const canWithdraw = usePermission("processes.writeOwn") && isPending && request.requesterId === member.id;
-  const canReassign = usePermission("work.reassign") && isPending;
   const isBlocked = detail.needsReassignment || detail.limitError !== null;
   const showsReassignButton = canReassign && isBlocked;
   const reassignAction = {

@@ -50,8 +50,8 @@ function DelegationForm(): ReactElement {
         source={{ collection: "members", permission: "approvals.decide", excludedIds: [member.id] }}
         isRequired
       />
-      <DateField control={control} name="startDate" label={t("audit.from")} isRequired />
-      <DateField control={control} name="endDate" label={t("audit.to")} isRequired />
+      <DateField control={control} name="startDate" label={t("approvals.delegations.startDate")} isRequired />
+      <DateField control={control} name="endDate" label={t("approvals.delegations.endDate")} isRequired />
       <Notice tone="info" messages={[t("approvals.delegations.rules")]} />
     </Page>
   );

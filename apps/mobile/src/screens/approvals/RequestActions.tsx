@@ -47,7 +47,11 @@ export function RequestActionButton({
           isDestructive={action !== "approve"}
           onSubmit={(comment) => command.run(openedRequest, action, comment)}
           onClose={() => setOpenedRequest(null)}
-        />
+        >
+          {action === "approve" && detail.limitError && (
+            <Notice tone="warning" messages={[t("approvals.overLimitHint")]} />
+          )}
+        </ReasonSheet>
       )}
     </>
   );

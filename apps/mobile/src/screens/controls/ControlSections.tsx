@@ -26,7 +26,11 @@ export function PreventionSection({
       <ListRow
         icon="rule"
         title={t("controls.protocols.title")}
-        description={t("controls.protocols.summary", { ...protocols })}
+        description={
+          protocols.totalCount > 0
+            ? t("controls.protocols.summary", { ...protocols })
+            : t("modules.processCount", { count: 0 })
+        }
         onPress={() => navigation.navigate("DecisionProtocols")}
       />
       <ListRow

@@ -56,7 +56,7 @@ export function LinkProcessButton({ offenseKey }: { offenseKey: string }): React
         <OptionSheet
           title={label}
           source={[
-            { value: NEW_PROCESS_VALUE, label: t("processes.new") },
+            { value: NEW_PROCESS_VALUE, label: t("controls.riskMap.createProcess") },
             ...candidates.map(({ id, title, reference }) => ({
               value: id,
               label: title,
