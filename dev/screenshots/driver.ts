@@ -53,11 +53,11 @@ async function captureWholeScreen(page: Page, path: string): Promise<void> {
         .filter((element) => getComputedStyle(element).overflowY === "auto")
         .map((element) => element.scrollHeight - element.clientHeight),
     );
-  await page.setViewportSize({
-    ...viewport,
-    height: viewport.height + Math.min(viewport.height, Math.max(0, ...overflows)),
-  });
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  const hiddenHeight = Math.min(viewport.height, Math.max(0, ...overflows));
+  if (hiddenHeight > 0) {
+    await page.setViewportSize({ ...viewport, height: viewport.height + hiddenHeight });
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+  }
   await page.screenshot({ path });
   await page.setViewportSize(viewport);
 }

@@ -6,11 +6,13 @@ import { parseArgs } from "node:util";
 import { chromium } from "playwright-core";
 
 import { startPreviewServer } from "./previewServer";
-import { runScene, type SceneEnvironment } from "./runScene";
+import { runScene, type SceneEnvironment, type SceneRun } from "./runScene";
 import { scenes } from "./scenes";
 import { VARIANTS } from "./variants";
 import { seedDemoData } from "../demo/seed";
 import { createInMemoryApi } from "../fakes/inMemoryApi";
+
+const WORKER_COUNT = 2;
 
 const { values: options, positionals: scenePrefixes } = parseArgs({
   allowPositionals: true,
@@ -33,19 +35,35 @@ function reportProblem(message: string): void {
   process.exitCode = 1;
 }
 
-async function runScenes(environment: SceneEnvironment): Promise<void> {
-  const selectedScenes = Object.entries(scenes).filter(
-    ([name]) => scenePrefixes.length === 0 || scenePrefixes.some((prefix) => name.startsWith(prefix)),
+/** With `--variant`, that variant also runs the scenes that a full run leaves out. */
+function listSceneRuns(): SceneRun[] {
+  return VARIANTS.filter(({ name }) => name === (options.variant ?? name)).flatMap((variant) =>
+    Object.entries(scenes)
+      .filter(([name]) => scenePrefixes.length === 0 || scenePrefixes.some((prefix) => name.startsWith(prefix)))
+      .filter(([name]) => options.variant !== undefined || (variant.sceneNames?.includes(name) ?? true))
+      .map(([sceneName, scene]) => ({ variant, sceneName, scene })),
   );
+}
+
+async function runScenes(environment: SceneEnvironment): Promise<void> {
+  const sceneRuns = listSceneRuns();
+  if (sceneRuns.length === 0) {
+    reportProblem(`No scene matches prefixes=${scenePrefixes.join(",")} and variant=${options.variant ?? ""}`);
+  }
   const routeNames = new Set<string>();
-  for (const variant of VARIANTS.filter(({ name }) => name === (options.variant ?? name))) {
-    for (const [sceneName, scene] of selectedScenes) {
-      const result = await runScene(environment, variant, sceneName, scene);
-      console.log(`${result.problems.length === 0 ? "ok" : "FAILED"} ${variant.name} ${sceneName}`);
+  // The workers share one iterator, so each run goes to one of them.
+  const pendingRuns = sceneRuns.values();
+
+  async function runWorker(): Promise<void> {
+    for (const sceneRun of pendingRuns) {
+      const result = await runScene(environment, sceneRun);
+      console.log(`${result.problems.length === 0 ? "ok" : "FAILED"} ${sceneRun.variant.name} ${sceneRun.sceneName}`);
       new Set(result.problems).forEach((problem) => reportProblem(problem));
       result.routeNames.forEach((routeName) => routeNames.add(routeName));
     }
   }
+
+  await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
   const missingRouteNames = [...routeNames].filter((routeName) => !environment.capturedRouteNames.has(routeName));
   if (scenePrefixes.length === 0 && missingRouteNames.length > 0) {
     reportProblem(`No scene captures these routes: ${missingRouteNames.join(", ")}`);

@@ -10,7 +10,8 @@ import { createInMemoryApi, type InMemoryApi } from "../fakes/inMemoryApi";
 
 /** The first request waits for Metro to build the bundle. */
 const PAGE_LOAD_TIMEOUT_MS = 600_000;
-const STEP_TIMEOUT_MS = 20_000;
+/** It bounds a failing step; a passing one returns as soon as its condition holds. */
+const STEP_TIMEOUT_MS = 60_000;
 
 export interface SceneEnvironment {
   browser: Browser;
@@ -18,6 +19,12 @@ export interface SceneEnvironment {
   demoApi: InMemoryApi;
   outputDirectory: string;
   capturedRouteNames: Set<string>;
+}
+
+export interface SceneRun {
+  variant: Variant;
+  sceneName: string;
+  scene: Scene;
 }
 
 async function startDemoCopy({ database, fileStorage }: InMemoryApi): Promise<InMemoryApi> {
@@ -31,16 +38,14 @@ async function startDemoCopy({ database, fileStorage }: InMemoryApi): Promise<In
 /** Runs `scene` on a new device and its own copy of the demo data. Returns its problems and the app's route names. */
 export async function runScene(
   environment: SceneEnvironment,
-  variant: Variant,
-  sceneName: string,
-  scene: Scene,
+  { variant, sceneName, scene }: SceneRun,
 ): Promise<{ problems: string[]; routeNames: string[] }> {
   const { browser, previewUrl, demoApi, capturedRouteNames } = environment;
-  const { language, colorScheme, viewport } = variant;
+  const { language, colorScheme, viewport, fontScale = 1 } = variant;
   const outputDirectory = join(environment.outputDirectory, variant.name);
   const failurePath = join(outputDirectory, `${sceneName}-failure.png`);
   const server = await startDemoCopy(demoApi);
-  const page = await browser.newPage({ colorScheme, viewport });
+  const page = await browser.newPage({ colorScheme, viewport, reducedMotion: "reduce" });
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
   const problems: string[] = [];
   page.on("pageerror", (error) => problems.push(error.message));
@@ -55,7 +60,7 @@ export async function runScene(
   rmSync(failurePath, { force: true });
 
   try {
-    await page.goto(`${previewUrl}/?language=${language}&server=${server.app.listeningOrigin}`, {
+    await page.goto(`${previewUrl}/?language=${language}&fontScale=${fontScale}&server=${server.app.listeningOrigin}`, {
       timeout: PAGE_LOAD_TIMEOUT_MS,
     });
     const routeNames = await page.evaluate(() => preview.routeNames);

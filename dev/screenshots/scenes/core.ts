@@ -47,5 +47,27 @@ export const coreScenes: Record<string, Scene> = {
     await pressControl("Giulia Conti");
     await pressControl(t("common.back"));
     await saveScreenshot("leave-form");
+    await pressControl(t("common.discard"));
+    await pressControl(t("activities.checklist.outcome", { item: "Nessun prodotto scaduto" }));
+    await pressControl(t("values.status.failed"));
+    await page.getByText(t("activities.checklist.progress", { checkedCount: 2, itemCount: 3 })).waitFor();
+    await pressControl(t("activities.complete"));
+    await saveScreenshot("confirm-completion");
+    await pressControl(t("activities.complete"));
+    await page.getByRole("button", { name: /^NC-/ }).waitFor();
+    await saveScreenshot("completed");
+  },
+
+  async "core-history"({ t, signIn, openDrawerEntry, pressControl, setAirplaneMode, saveScreenshot }) {
+    await signIn(TEST_EMAIL_BY_ROLE.operator);
+    await saveScreenshot("operator-dashboard");
+    await openDrawerEntry(t("navigation.activities"));
+    await pressControl(t("activities.view.done"));
+    await saveScreenshot("done");
+    await pressControl(t("activities.history.title"));
+    await saveScreenshot("year");
+    await setAirplaneMode(true);
+    await pressControl(t("activities.history.previousYear"));
+    await saveScreenshot("offline");
   },
 };

@@ -70,7 +70,7 @@ export const settingsScenes: Record<string, Scene> = {
       .waitFor();
     await saveScreenshot("rejected");
     await pressControl(t("errors.version_conflict"));
-    await page.getByRole("alert").click();
+    await page.getByRole("alert").waitFor({ state: "detached" });
     await saveScreenshot("conflict");
     await pressControl(t("common.discard"));
     await saveScreenshot("discard");
