@@ -1,5 +1,4 @@
 import compress from "@fastify/compress";
-import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import { MAX_JSON_BODY_BYTES } from "@ottempera/domain";
 import Fastify, { LogController } from "fastify";
@@ -10,6 +9,7 @@ import { registerAuthentication } from "./plugins/authentication";
 import { registerErrorHandling, sendError } from "./plugins/errors";
 import { registerOpenApi } from "./plugins/openApi";
 import { registerRequestLog } from "./plugins/requestLog";
+import { registerSecurityHeaders } from "./plugins/securityHeaders";
 import { registerRoutes } from "./routes";
 import type { ApiInstance } from "./types";
 
@@ -44,15 +44,10 @@ export async function createServer(dependencies: Dependencies): Promise<ApiInsta
   // Response schemas type the handlers and document the API; validating each response again would only cost time.
   app.setSerializerCompiler(() => JSON.stringify);
 
-  // Upgrading insecure requests would break the set-password form of a server that is tried out over plain HTTP.
-  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
   await app.register(compress, { global: false });
   await app.register(multipart);
-  app.addHook("onRequest", (_request, reply, done) => {
-    reply.header("Cache-Control", "no-store");
-    done();
-  });
 
+  registerSecurityHeaders(app);
   registerErrorHandling(app);
   registerRequestLog(app);
   registerAuthentication(app);

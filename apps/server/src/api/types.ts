@@ -9,6 +9,7 @@ import type {
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
 
 import type { Dependencies, ReadContext } from "../core/context";
+import type { DataVersion } from "../core/readCache";
 import type { Session } from "../services/auth/authentication";
 
 export type ApiInstance = FastifyInstance<
@@ -29,9 +30,10 @@ declare module "fastify" {
     permission?: Permission | "public";
   }
 
-  /** Both are set on every route that is not public. */
+  /** These are set on every route that is not public. */
   interface FastifyRequest {
     session: Session;
+    dataVersion: DataVersion;
     readContext: ReadContext;
   }
 }

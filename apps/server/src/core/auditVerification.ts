@@ -4,6 +4,7 @@ import { auditEvents, type AuditEventRow } from "../models";
 import { calculateEventHash, CHAIN_START, type ChainPosition } from "./auditChain";
 import { cacheStatement, type Database } from "./database";
 import { iterateRows } from "./paging";
+import { limitPlaceholder } from "./placeholders";
 
 interface ChainVerification {
   isChainValid: boolean;
@@ -25,7 +26,7 @@ const getPageStatement = cacheStatement((database) =>
       ),
     )
     .orderBy(asc(auditEvents.sequence))
-    .limit(sql.placeholder("limit"))
+    .limit(limitPlaceholder)
     .prepare(),
 );
 

@@ -37,6 +37,8 @@ export function openDatabase(source: string | Buffer, migrationsDirectory: strin
   connection.pragma("journal_mode = WAL");
   // better-sqlite3 opens an existing WAL file with NORMAL, which can lose a commit on power failure.
   connection.pragma("synchronous = FULL");
+  // Each write runs in a savepoint, whose journal would otherwise spill into a temporary file.
+  connection.pragma("temp_store = MEMORY");
   if (schemaVersion < migrations.length) {
     // Rebuilding a table drops it, which enforced foreign keys refuse. Inside a transaction this pragma has no effect.
     connection.pragma("foreign_keys = OFF");

@@ -1,9 +1,11 @@
+import { performance } from "node:perf_hooks";
 import { setImmediate } from "node:timers/promises";
 
 import { ApiError, type Page } from "@ottempera/domain";
 import type { z } from "zod";
 
-const STREAMING_PAGE_SIZE = 200;
+const STREAMING_PAGE_SIZE = 100;
+const TIME_SLICE_MS = 2;
 
 export function encodeCursor(value: unknown): string {
   return Buffer.from(JSON.stringify(value)).toString("base64url");
@@ -25,17 +27,22 @@ export function buildPage<Item>(rows: Item[], limit: number, getSortKey: (item: 
 }
 
 /**
- * Reads a large result in keyset pages and lets other requests run between them.
- * An open better-sqlite3 iterator would make concurrent writes fail.
+ * Reads a large result in keyset pages, because an open better-sqlite3 iterator would make concurrent writes fail.
+ * Other requests run whenever reading and consuming rows has taken `TIME_SLICE_MS`.
  */
 export async function* iterateRows<Row>(
   readPage: (lastRow: Row | undefined, limit: number) => Row[],
 ): AsyncGenerator<Row> {
-  let rows = readPage(undefined, STREAMING_PAGE_SIZE);
-  yield* rows;
-  while (rows.length === STREAMING_PAGE_SIZE) {
-    await setImmediate();
+  let deadline = performance.now() + TIME_SLICE_MS;
+  let rows: Row[] = [];
+  do {
     rows = readPage(rows.at(-1), STREAMING_PAGE_SIZE);
-    yield* rows;
-  }
+    for (const row of rows) {
+      yield row;
+      if (performance.now() > deadline) {
+        await setImmediate();
+        deadline = performance.now() + TIME_SLICE_MS;
+      }
+    }
+  } while (rows.length === STREAMING_PAGE_SIZE);
 }

@@ -10,3 +10,9 @@ export function createPlaceholders<Fields extends object>(fields: Fields): Recor
 export function isInJsonArray(column: Column, placeholderName: string): SQL {
   return sql`${column} in (select value from json_each(${sql.placeholder(placeholderName)}))`;
 }
+
+/**
+ * The placeholder `limit`, for `limit()`. SQLite compiles a statement again on every execution when its LIMIT is a bare
+ * parameter; the unary plus prevents that. Drizzle renders any SQL in a LIMIT, but its type admits only a placeholder.
+ */
+export const limitPlaceholder = sql`+${sql.placeholder("limit")}` as unknown as Placeholder;

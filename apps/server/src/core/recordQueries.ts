@@ -3,7 +3,7 @@ import { and, eq, isNull, sql } from "drizzle-orm";
 
 import type { AuditedContext, OrganizationContext, ReadContext } from "./context";
 import { cacheStatement } from "./database";
-import { getRecordColumns, getRecordTable } from "./recordTables";
+import { getRecordColumns, getRecordTable, selectRecord } from "./recordTables";
 import {
   getEnabledModuleCondition,
   getScopeCondition,
@@ -19,7 +19,7 @@ const getByIdStatement = cacheStatement(
     const table = getRecordTable(collection);
     const getCondition = requiresEnabledModule ? getVisibilityCondition : getScopeCondition;
     return database
-      .select(getRecordColumns(table))
+      .select({ record: selectRecord(table) })
       .from(table)
       .where(and(eq(table.id, sql.placeholder("id")), getCondition(collection, isRestricted)))
       .prepare();
@@ -33,7 +33,7 @@ const getListStatement = cacheStatement((database, collection: CollectionName, .
   // `likely` keeps the planner from preferring the organization index to an index on one of the fields.
   const isInOrganization = sql`likely(${table.orgId} = ${sql.placeholder("orgId")})`;
   return database
-    .select(columns)
+    .select({ record: selectRecord(table) })
     .from(table)
     .where(and(isInOrganization, isNull(table.archivedAt), getEnabledModuleCondition(collection), ...fieldConditions))
     .prepare();
@@ -46,7 +46,7 @@ function findVisibleRecord<Name extends CollectionName>(
 ): RecordByCollection[Name] | undefined {
   const isRestricted = member !== null && hasRestrictedScope(member);
   const parameters = member ? { ...getScopeParameters(member), id } : { orgId: organization.id, id };
-  const record = getByIdStatement(database, collection, isRestricted, true).get(parameters);
+  const record = getByIdStatement(database, collection, isRestricted, true).get(parameters)?.record;
   if (record === undefined && getByIdStatement(database, collection, isRestricted, false).get(parameters)) {
     throw new ApiError("module_disabled", `id=${id} in ${collection} belongs to a disabled module`);
   }
@@ -86,7 +86,7 @@ export function getLinkedRecord<Name extends CollectionName>(
   const record = getByIdStatement(context.database, collection, false, false).get({
     orgId: context.organization.id,
     id,
-  });
+  })?.record;
   if (record === undefined) {
     throw new Error(`Dangling reference to id=${id} in ${collection}`);
   }
@@ -105,5 +105,7 @@ export function listRecords<Name extends CollectionName>(
   } = {},
 ): RecordByCollection[Name][] {
   const statement = getListStatement(context.database, collection, ...Object.keys(filter));
-  return statement.all({ ...filter, orgId: context.organization.id }) as RecordByCollection[Name][];
+  return statement
+    .all({ ...filter, orgId: context.organization.id })
+    .map((row) => row.record as RecordByCollection[Name]);
 }

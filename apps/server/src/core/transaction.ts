@@ -16,7 +16,7 @@ const batchByDatabase = new WeakMap<Database, QueuedWrite[]>();
 
 // better-sqlite3 turns a nested call of a transaction function into a savepoint.
 const getTransactionFunction = cacheStatement((database) =>
-  database.$client.transaction((callback: () => void) => callback()),
+  database.$client.transaction((callback: () => unknown) => callback()),
 );
 
 function commitBatch(database: Database, batch: QueuedWrite[]): void {
@@ -68,4 +68,9 @@ export function runTransaction<Result>(
       reject,
     });
   });
+}
+
+/** Runs the queries of `callback` on one snapshot of the database, which also takes its file lock only once. */
+export function runInSnapshot<Result>(database: Database, callback: () => Result & Synchronous<Result>): Result {
+  return getTransactionFunction(database).deferred(callback) as Result;
 }

@@ -46,6 +46,7 @@ export const activities = sqliteTable(
     index("activities_sequence").on(table.orgId, table.sequence),
     index("activities_due_date").on(table.orgId, table.dueDate, table.id),
     index("activities_status").on(table.orgId, table.status, table.dueDate, table.id),
+    index("activities_assignee").on(table.orgId, table.assigneeId, table.dueDate, table.id),
     index("activities_site").on(table.siteId, table.completedAt),
     index("activities_process").on(table.processId, table.assigneeId),
   ],

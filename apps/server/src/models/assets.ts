@@ -25,5 +25,6 @@ export const assets = sqliteTable(
   (table) => [
     index("assets_sequence").on(table.orgId, table.sequence),
     index("assets_code").on(table.siteId, table.normalizedCode),
+    index("assets_last_survey").on(table.lastSurveyId),
   ],
 );

@@ -26,7 +26,8 @@ export const surveys = sqliteTable(
     checklistOutcomes: text({ mode: "json" }).$type<Survey["checklistOutcomes"]>().notNull(),
   },
   (table) => [
-    index("surveys_sequence").on(table.orgId, table.sequence),
+    // The trailing columns let the sync feed skip a superseded survey without reading its row.
+    index("surveys_sequence").on(table.orgId, table.sequence, table.id, table.activityId),
     index("surveys_taken_at").on(table.orgId, table.takenAt),
     index("surveys_asset").on(table.assetId, table.takenAt, table.id),
     index("surveys_activity").on(table.activityId, table.takenAt, table.id),

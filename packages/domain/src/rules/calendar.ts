@@ -9,9 +9,16 @@ export function formatCalendarDate(date: Date): CalendarDate {
   return formatISO(date, { representation: "date" });
 }
 
+// A time zone conversion takes as long as a small request, and the server converts the current time for most of them.
+let lastConversion = { epochSeconds: Number.NaN, timeZone: "", date: "" };
+
 /** Returns the calendar date of `instant` in `timeZone`. */
 export function getCalendarDate(instant: Date | Timestamp, timeZone: string): CalendarDate {
-  return formatCalendarDate(toZonedTime(instant, timeZone));
+  const epochSeconds = Math.floor(new Date(instant).getTime() / 1000);
+  if (epochSeconds !== lastConversion.epochSeconds || timeZone !== lastConversion.timeZone) {
+    lastConversion = { epochSeconds, timeZone, date: formatCalendarDate(toZonedTime(instant, timeZone)) };
+  }
+  return lastConversion.date;
 }
 
 /** Returns the first instant of `date` in `timeZone`. */
@@ -44,10 +51,4 @@ export function addCalendarMonths(
 /** The result is negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
-}
-
-/** Returns `deviceTime`, or `now` when `deviceTime` is absent or in the future. */
-export function capDeviceTime(deviceTime: Timestamp | undefined, now: Date): Timestamp {
-  const currentTime = now.toISOString();
-  return deviceTime !== undefined && deviceTime < currentTime ? deviceTime : currentTime;
 }

@@ -1,6 +1,7 @@
 import { ApiError, assertPermission, hasPermission } from "@ottempera/domain";
 
-import { getActiveMembership, getSession } from "../../services/auth/authentication";
+import { getDataVersion } from "../../core/readCache";
+import { createCachingAuthenticator } from "../../services/auth/cachingAuthenticator";
 import { findStoredResponse } from "../../services/idempotency";
 import { createRateLimit } from "../rateLimit";
 import type { ApiInstance } from "../types";
@@ -10,8 +11,10 @@ import { getIdempotencyKey } from "../write";
 export function registerAuthentication(app: ApiInstance): void {
   const { database, clock, config } = app.dependencies;
   const sessionRateLimit = createRateLimit(config.RATE_LIMIT_PER_MINUTE, 60);
+  const authenticator = createCachingAuthenticator(database);
 
   app.decorateRequest("session");
+  app.decorateRequest("dataVersion");
   app.decorateRequest("readContext");
 
   app.addHook("onRequest", async (request, reply) => {
@@ -23,24 +26,32 @@ export function registerAuthentication(app: ApiInstance): void {
       throw new Error(`Route ${request.method} ${request.routeOptions.url} declares no config.permission`);
     }
     const now = clock.getCurrentTime();
-    request.session = getSession(database, request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? "", now);
-    await sessionRateLimit.countAttempt(request.session.sessionId);
+    const dataVersion = getDataVersion(database);
+    const accessToken = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? "";
+    const session = authenticator.getSession(dataVersion, accessToken, now);
+    await sessionRateLimit.countAttempt(session.sessionId);
 
     const orgId = request.headers["x-organization-id"];
     if (typeof orgId !== "string") {
       throw new ApiError("invalid_request", "X-Organization-Id header is required");
     }
-    const membership = getActiveMembership(database, request.session.userId, orgId.toLowerCase());
-    request.readContext = { database, now, ...membership };
+    const { member, organization } = authenticator.getActiveMembership(
+      dataVersion,
+      session.userId,
+      orgId.toLowerCase(),
+    );
+    request.session = session;
+    request.dataVersion = dataVersion;
+    request.readContext = { database, now, member, organization };
 
-    // A write that was stored before the member lost the permission must not be reported as refused when it is retried.
-    const retriedKey = hasPermission(request.readContext.member.role, permission)
-      ? undefined
-      : getIdempotencyKey(request);
-    const storedResponse = retriedKey && findStoredResponse(request.readContext, retriedKey);
-    if (storedResponse) {
-      return reply.send(storedResponse);
+    if (!hasPermission(member.role, permission)) {
+      // A write that was stored before the member lost the permission must not be reported as refused when it is retried.
+      const idempotencyKey = getIdempotencyKey(request);
+      const storedResponse = idempotencyKey && findStoredResponse(request.readContext, idempotencyKey);
+      if (storedResponse) {
+        return reply.send(storedResponse);
+      }
     }
-    assertPermission(request.readContext.member, permission);
+    assertPermission(member, permission);
   });
 }

@@ -1,22 +1,47 @@
-import { idempotencyKeyListSchema, syncQuerySchema, syncResponseSchema } from "@ottempera/domain";
+import { getCalendarDate, idempotencyKeyListSchema, syncQuerySchema, syncResponseSchema } from "@ottempera/domain";
+import type { z } from "zod";
 
+import type { ReadContext } from "../../core/context";
+import { createReadCache, type DataVersion } from "../../core/readCache";
+import { runInSnapshot } from "../../core/transaction";
 import { listUnusedKeys } from "../../services/idempotency";
-import { getSyncPage } from "../../services/sync/feed";
+import { getSyncPage, type SyncPage } from "../../services/sync/feed";
 import type { ApiInstance } from "../types";
 
 export function registerSyncRoutes(app: ApiInstance): void {
-  app.get(
+  const getEmptyPages = createReadCache<SyncPage>();
+
+  /** Most polls find nothing new. That page returns its own cursor, and holds until the data or the date changes. */
+  function readPage(context: ReadContext, dataVersion: DataVersion, cursor: string | undefined): SyncPage {
+    const emptyPageByKey = getEmptyPages(dataVersion);
+    const key = `${context.member.id} ${getCalendarDate(context.now, context.organization.timeZone)}`;
+    const emptyPage = emptyPageByKey.get(key);
+    if (emptyPage && emptyPage.cursor === cursor) {
+      return emptyPage;
+    }
+    const page = runInSnapshot(context.database, () => getSyncPage(context, cursor));
+    if (page.cursor === cursor) {
+      emptyPageByKey.set(key, page);
+    }
+    return page;
+  }
+
+  // The handler returns the response already serialized, so its types do not come from the schemas.
+  app.get<{ Querystring: z.infer<typeof syncQuerySchema>; Reply: string }>(
     "/sync",
     {
       config: { permission: "records.read" },
-      compress: { encodings: ["gzip"], threshold: 4096 },
+      compress: { encodings: ["gzip"], threshold: 4096, zlibOptions: { level: 2, chunkSize: 128 * 1024 } },
       schema: {
         summary: "Get the changes after a cursor",
         querystring: syncQuerySchema,
         response: { 200: syncResponseSchema },
       },
     },
-    (request) => getSyncPage(request.readContext, request.query.cursor),
+    ({ readContext, dataVersion, query }, reply) => {
+      reply.type("application/json; charset=utf-8");
+      return readPage(readContext, dataVersion, query.cursor).json;
+    },
   );
 
   app.post(

@@ -7,6 +7,7 @@ import {
   getActivityChanges,
   getCalendarDate,
   isChecklistAnswerEdit,
+  normalizeAssetCategory,
   type Activity,
   type CreateActivityRequest,
   type UpdateActivityRequest,
@@ -19,7 +20,10 @@ import { insertRecord, updateRecord } from "../../core/recordWrites";
 
 export function createActivity(context: AuditedContext, request: CreateActivityRequest): Activity {
   const process = getUnarchivedRecord(context, "processes", request.processId);
-  const activity = buildNewActivity(request);
+  const activity = buildNewActivity({
+    ...request,
+    assetCategory: request.assetCategory && normalizeAssetCategory(request.assetCategory),
+  });
   const siteId = resolveSiteId(context, activity);
   assertAssignable(context, activity.assigneeId, siteId);
   return insertRecord(context, "activities", { ...activity, processId: process.id, siteId });

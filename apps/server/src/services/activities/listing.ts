@@ -5,7 +5,8 @@ import { z } from "zod";
 import type { ReadContext } from "../../core/context";
 import { cacheStatement } from "../../core/database";
 import { buildPage, decodeCursor } from "../../core/paging";
-import { getRecordColumns } from "../../core/recordTables";
+import { limitPlaceholder } from "../../core/placeholders";
+import { selectRecord } from "../../core/recordTables";
 import { getScopeParameters, getVisibilityCondition, hasRestrictedScope } from "../../core/scope";
 import { activities } from "../../models";
 
@@ -23,7 +24,7 @@ const FILTER_NAMES = Object.keys(FILTER_CONDITIONS) as FilterName[];
 
 const getPageStatement = cacheStatement((database, isRestricted: boolean, ...filterNames: FilterName[]) =>
   database
-    .select(getRecordColumns(activities))
+    .select({ record: selectRecord(activities) })
     .from(activities)
     .where(
       and(
@@ -33,7 +34,7 @@ const getPageStatement = cacheStatement((database, isRestricted: boolean, ...fil
       ),
     )
     .orderBy(activities.dueDate, activities.id)
-    .limit(sql.placeholder("limit"))
+    .limit(limitPlaceholder)
     .prepare(),
 );
 
@@ -43,5 +44,6 @@ export function listActivities({ database, member }: ReadContext, query: ListAct
   const filterNames = FILTER_NAMES.filter((filterName) => query[filterName] !== undefined);
   const parameters = { ...query, ...getScopeParameters(member), afterDueDate, afterId, limit: query.limit + 1 };
   const rows = getPageStatement(database, hasRestrictedScope(member), ...filterNames).all(parameters);
-  return buildPage(rows, query.limit, (activity) => [activity.dueDate, activity.id]);
+  const records = rows.map((row) => row.record);
+  return buildPage(records, query.limit, (activity) => [activity.dueDate, activity.id]);
 }

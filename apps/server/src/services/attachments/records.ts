@@ -1,6 +1,7 @@
 import {
   assertAttachmentCount,
   assertCurrentVersion,
+  assertVersionUnacknowledged,
   COLLECTION_BY_OWNER_TYPE,
   findAttachError,
   findDetachError,
@@ -29,6 +30,9 @@ export function createAttachment(
   const attachError = findAttachError(context.member, ownerType, owner);
   if (attachError) {
     throw attachError;
+  }
+  if (ownerType === "model_version") {
+    assertVersionUnacknowledged(owner, listRecords(context, "modelAcknowledgements", { modelVersionId: ownerId }));
   }
   assertAttachmentCount(listRecords(context, "attachments", { ownerType, ownerId }).length + 1);
   return insertRecord(context, "attachments", { ...request, ...content, uploadedBy: context.member.id });

@@ -13,6 +13,7 @@ import { z } from "zod";
 import type { OrganizationContext } from "../../core/context";
 import { cacheStatement } from "../../core/database";
 import { buildPage, decodeCursor, iterateRows } from "../../core/paging";
+import { limitPlaceholder } from "../../core/placeholders";
 import { attachments, auditEvents } from "../../models";
 
 const sortKeySchema = z.tuple([z.string(), z.int()]);
@@ -49,7 +50,7 @@ const getPageStatement = cacheStatement((database, ...filterNames: FilterName[])
     ...filters.map((filter) => filter.condition),
   );
   const pageRowIds = sql`(select rowid from ${auditEvents} indexed by ${index}
-    where ${condition} order by ${newestFirst} limit ${sql.placeholder("limit")})`;
+    where ${condition} order by ${newestFirst} limit ${limitPlaceholder})`;
   return database
     .select()
     .from(auditEvents)

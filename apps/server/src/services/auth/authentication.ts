@@ -1,19 +1,29 @@
-import { ApiError, type Member, type Organization } from "@ottempera/domain";
+import { ApiError, type Member, type Organization, type Timestamp } from "@ottempera/domain";
 import { and, eq, gt, sql } from "drizzle-orm";
 
 import { hashToken } from "./tokens";
-import { membershipColumns } from "./users";
 import { cacheStatement, type Database } from "../../core/database";
+import { selectRecord } from "../../core/recordTables";
 import { members, organizations, sessionTokens } from "../../models";
 
 export interface Session {
   sessionId: string;
   userId: string;
+  expiresAt: Timestamp;
+}
+
+export interface Membership {
+  member: Member;
+  organization: Organization;
 }
 
 const getSessionStatement = cacheStatement((database) =>
   database
-    .select({ sessionId: sessionTokens.sessionId, userId: sessionTokens.userId })
+    .select({
+      sessionId: sessionTokens.sessionId,
+      userId: sessionTokens.userId,
+      expiresAt: sessionTokens.accessExpiresAt,
+    })
     .from(sessionTokens)
     .where(
       and(
@@ -26,7 +36,7 @@ const getSessionStatement = cacheStatement((database) =>
 
 const getMembershipStatement = cacheStatement((database) =>
   database
-    .select(membershipColumns)
+    .select({ member: selectRecord(members), organization: selectRecord(organizations) })
     .from(members)
     .innerJoin(organizations, eq(organizations.id, members.orgId))
     .where(and(eq(members.userId, sql.placeholder("userId")), eq(members.orgId, sql.placeholder("orgId"))))
@@ -41,11 +51,7 @@ export function getSession(database: Database, accessToken: string, now: Date): 
   return session;
 }
 
-export function getActiveMembership(
-  database: Database,
-  userId: string,
-  orgId: string,
-): { member: Member; organization: Organization } {
+export function getActiveMembership(database: Database, userId: string, orgId: string): Membership {
   const membership = getMembershipStatement(database).get({ userId, orgId });
   if (!membership) {
     throw new ApiError("forbidden", `userId=${userId} is not a member of the organization in X-Organization-Id`);

@@ -10,7 +10,7 @@ import { members, organizations, users } from "../../models";
 
 type User = typeof users.$inferSelect;
 
-export const membershipColumns = { member: getRecordColumns(members), organization: getRecordColumns(organizations) };
+const membershipColumns = { member: getRecordColumns(members), organization: getRecordColumns(organizations) };
 
 export function findUserByEmail(database: Database, email: string): User | undefined {
   return database.select().from(users).where(eq(users.email, email)).get();

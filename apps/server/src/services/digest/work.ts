@@ -11,6 +11,7 @@ import { and, eq, lte, sql } from "drizzle-orm";
 import type { OrganizationContext } from "../../core/context";
 import { cacheStatement } from "../../core/database";
 import { iterateRows } from "../../core/paging";
+import { limitPlaceholder } from "../../core/placeholders";
 import { getEnabledModuleCondition } from "../../core/scope";
 import { activities, members, processes, sites } from "../../models";
 
@@ -67,7 +68,7 @@ const getPageStatement = cacheStatement((database) =>
       ),
     )
     .orderBy(activities.dueDate, activities.id)
-    .limit(sql.placeholder("limit"))
+    .limit(limitPlaceholder)
     .prepare(),
 );
 

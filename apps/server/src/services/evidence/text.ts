@@ -130,7 +130,7 @@ const it: typeof en = {
     article: "Articolo",
     assessment: "Processi o motivo dell'esclusione",
     asset: "Bene",
-    assignee: "Assegnatario",
+    assignee: "Incaricato",
     cancellationReason: "Motivo dell'annullamento",
     closedAt: "Chiusa il",
     closedBy: "Chiusa da",

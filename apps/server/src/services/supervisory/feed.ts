@@ -15,6 +15,7 @@ import { getChainHead } from "../../core/auditChain";
 import type { OrganizationContext } from "../../core/context";
 import { cacheStatement } from "../../core/database";
 import { buildPage, decodeCursor, iterateRows } from "../../core/paging";
+import { limitPlaceholder } from "../../core/placeholders";
 import { auditEvents } from "../../models";
 import { isSupervisoryCandidate } from "../../models/supervisoryCandidates";
 import type { SequenceRange } from "../sync/cacheQueries";
@@ -36,7 +37,7 @@ const getCandidatesStatement = cacheStatement((database) =>
       ),
     )
     .orderBy(desc(auditEvents.sequence))
-    .limit(sql.placeholder("limit"))
+    .limit(limitPlaceholder)
     .prepare(),
 );
 

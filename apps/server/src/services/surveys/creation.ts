@@ -1,19 +1,13 @@
 import {
-  assertActivityUnfinished,
-  assertCanPerformActivity,
   assertNotArchived,
-  assertPermission,
-  assertRoundAcceptsAsset,
   buildNewSurvey,
   getSurveyedAssetChanges,
-  isActivityFinished,
-  type Activity,
-  type Asset,
   type CreateSurveyRequest,
   type Survey,
 } from "@ottempera/domain";
 import { and, desc, eq, sql } from "drizzle-orm";
 
+import { authorizeSurvey } from "./authorization";
 import type { WriteContext } from "../../core/context";
 import { cacheStatement } from "../../core/database";
 import { getRecord } from "../../core/recordQueries";
@@ -27,36 +21,17 @@ const getLatestObservationStatement = cacheStatement((database) =>
     .from(surveys)
     .where(and(eq(surveys.assetId, sql.placeholder("assetId")), sql`${surveys.result} is not 'not_found'`))
     .orderBy(desc(surveys.takenAt))
-    .limit(1)
     .prepare(),
 );
 
-/** Returns the round that `request` names, if any. Whoever can perform a round can record its results. */
-function authorizeSurvey(context: WriteContext, request: CreateSurveyRequest, asset: Asset): Activity | null {
-  if (!request.activityId) {
-    assertPermission(context.member, "sites.write");
-    return null;
-  }
-  const round = getRecord(context, "activities", request.activityId);
-  assertCanPerformActivity(context.member, round);
-  assertRoundAcceptsAsset(round, asset);
-  return round;
-}
-
-/**
- * A request with `takenAt` may come from a device that was offline, so it is stored even if its asset was archived or
- * its round finished meanwhile. A finished round is immutable: the survey then belongs to the asset alone.
- */
+/** A request with `takenAt` may come from a device that was offline, so it is stored even if its asset was archived meanwhile. */
 export function createSurvey(context: WriteContext, request: CreateSurveyRequest): Survey {
   const asset = getRecord(context, "assets", request.assetId);
   const round = authorizeSurvey(context, request, asset);
   if (request.takenAt === undefined) {
     assertNotArchived(asset);
-    if (round) {
-      assertActivityUnfinished(round);
-    }
   }
-  const activityId = round && !isActivityFinished(round) ? round.id : null;
+  const activityId = round?.id ?? null;
   const latestObservation = getLatestObservationStatement(context.database).get({ assetId: asset.id });
   const survey = insertRecord(context, "surveys", buildNewSurvey(context, { ...request, activityId }, asset));
   const assetChanges = getSurveyedAssetChanges(asset, survey, latestObservation?.takenAt ?? null);

@@ -5,7 +5,8 @@ import { z } from "zod";
 import type { ReadContext } from "../../core/context";
 import { cacheStatement } from "../../core/database";
 import { buildPage, decodeCursor } from "../../core/paging";
-import { getRecordColumns } from "../../core/recordTables";
+import { limitPlaceholder } from "../../core/placeholders";
+import { selectRecord } from "../../core/recordTables";
 import { getScopeParameters, getVisibilityCondition, hasRestrictedScope } from "../../core/scope";
 import { surveys } from "../../models";
 
@@ -21,7 +22,7 @@ const FILTER_NAMES = Object.keys(FILTER_CONDITIONS) as FilterName[];
 
 const getPageStatement = cacheStatement((database, isRestricted: boolean, ...filterNames: FilterName[]) =>
   database
-    .select(getRecordColumns(surveys))
+    .select({ record: selectRecord(surveys) })
     .from(surveys)
     .where(
       and(
@@ -30,7 +31,7 @@ const getPageStatement = cacheStatement((database, isRestricted: boolean, ...fil
       ),
     )
     .orderBy(desc(surveys.takenAt), desc(surveys.id))
-    .limit(sql.placeholder("limit"))
+    .limit(limitPlaceholder)
     .prepare(),
 );
 
@@ -40,5 +41,6 @@ export function listSurveys({ database, member }: ReadContext, query: ListSurvey
   const filterNames = FILTER_NAMES.filter((filterName) => query[filterName]);
   const parameters = { ...query, ...getScopeParameters(member), beforeTakenAt, beforeId, limit: query.limit + 1 };
   const rows = getPageStatement(database, hasRestrictedScope(member), ...filterNames).all(parameters);
-  return buildPage(rows, query.limit, (survey) => [survey.takenAt, survey.id]);
+  const records = rows.map((row) => row.record);
+  return buildPage(records, query.limit, (survey) => [survey.takenAt, survey.id]);
 }

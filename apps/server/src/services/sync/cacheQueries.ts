@@ -4,7 +4,6 @@ import {
   getCalendarDate,
   getStartOfMonth,
   UNFINISHED_ACTIVITY_STATUSES,
-  type BaseRecord,
   type CalendarDate,
   type CollectionName,
 } from "@ottempera/domain";
@@ -13,7 +12,7 @@ import { and, gt, inArray, lte, sql, type SQL } from "drizzle-orm";
 import type { ReadContext } from "../../core/context";
 import { cacheStatement } from "../../core/database";
 import { isInJsonArray } from "../../core/placeholders";
-import { getRecordColumns, getRecordTable } from "../../core/recordTables";
+import { getRecordTable, selectRecordJson } from "../../core/recordTables";
 import { getScopeParameters, getVisibilityCondition, hasRestrictedScope, matchAttachmentOwner } from "../../core/scope";
 import { activities, assets, attachments, surveys } from "../../models";
 
@@ -30,6 +29,11 @@ export interface SequenceRange {
   lastSequence: number;
 }
 
+export interface SerializedRecord {
+  id: string;
+  json: string;
+}
+
 export function getRetentionDate({ now, organization }: ReadContext): CalendarDate {
   return addCalendarMonths(getStartOfMonth(getCalendarDate(now, organization.timeZone)), -RETENTION_MONTHS);
 }
@@ -42,7 +46,7 @@ function getRetentionCondition(collection: CollectionName): SQL {
       return sql`(${isActivityUnfinished} or ${activities.dueDate} >= ${sql.placeholder("retentionDate")})`;
     case "surveys":
       return sql`(
-        exists (select 1 from ${assets} where ${assets.id} = ${surveys.assetId} and ${assets.lastSurveyId} = ${surveys.id})
+        exists (select 1 from ${assets} where ${assets.lastSurveyId} = ${surveys.id})
         or exists (select 1 from ${activities} where ${activities.id} = ${surveys.activityId} and ${isActivityUnfinished})
       )`;
     case "attachments":
@@ -58,8 +62,12 @@ const getChangedStatement = cacheStatement((database, collection: CollectionName
     gt(table.sequence, sql.placeholder("afterSequence")),
     lte(table.sequence, sql.placeholder("lastSequence")),
   );
-  const isCached = and(getVisibilityCondition(collection, isRestricted), getRetentionCondition(collection));
-  return database.select(getRecordColumns(table)).from(table).where(and(isInRange, isCached)).prepare();
+  const isCached = and(getRetentionCondition(collection), getVisibilityCondition(collection, isRestricted));
+  return database
+    .select({ id: sql<string>`${table.id}`, json: selectRecordJson(table) })
+    .from(table)
+    .where(and(isInRange, isCached))
+    .prepare();
 });
 
 const getByIdsStatement = cacheStatement(
@@ -71,7 +79,7 @@ const getByIdsStatement = cacheStatement(
     // The unary plus hides the other conditions from the planner, which leaves it the primary key.
     const isMatch = sql`+(${getVisibilityCondition(collection, isRestricted)} and ${retentionCondition})`;
     return database
-      .select(getRecordColumns(table))
+      .select({ id: sql<string>`${table.id}`, json: selectRecordJson(table) })
       .from(table)
       .where(and(isInJsonArray(table.id, "ids"), isMatch))
       .prepare();
@@ -83,9 +91,9 @@ export function listChangedRecords(
   { database, member, retentionDate }: SyncContext,
   collection: CollectionName,
   range: SequenceRange,
-): BaseRecord[] {
+): SerializedRecord[] {
   const statement = getChangedStatement(database, collection, hasRestrictedScope(member));
-  return statement.all({ ...getScopeParameters(member), ...range, retentionDate }) as BaseRecord[];
+  return statement.all({ ...getScopeParameters(member), ...range, retentionDate });
 }
 
 /** Returns the visible records among `ids` that retention keeps, or those that it leaves out. */
@@ -94,7 +102,7 @@ export function listVisibleRecords(
   collection: CollectionName,
   ids: string[],
   retention: "retained" | "expired",
-): BaseRecord[] {
+): SerializedRecord[] {
   const statement = getByIdsStatement(database, collection, hasRestrictedScope(member), retention === "retained");
-  return statement.all({ ...getScopeParameters(member), ids: JSON.stringify(ids), retentionDate }) as BaseRecord[];
+  return statement.all({ ...getScopeParameters(member), ids: JSON.stringify(ids), retentionDate });
 }

@@ -24,7 +24,14 @@ const RELATIONS = {
 
 const getRelationStatement = cacheStatement((database, relationName: keyof typeof RELATIONS) => {
   const { source, target } = RELATIONS[relationName];
-  return database.select({ id: target }).from(source.table).where(isInJsonArray(source, "ids")).prepare();
+  // An id is unique only in its table, so an owner id can occur in another organization too.
+  // The unary plus keeps the planner on the index of `source`.
+  const isInOrganization = sql`+org_id = ${sql.placeholder("orgId")}`;
+  return database
+    .select({ id: target })
+    .from(source.table)
+    .where(and(isInJsonArray(source, "ids"), isInOrganization))
+    .prepare();
 });
 
 const getEventsStatement = cacheStatement((database) =>
@@ -44,7 +51,7 @@ const getEventsStatement = cacheStatement((database) =>
 
 function listRelatedIds(context: SyncContext, relationName: keyof typeof RELATIONS, ids: string[]): string[] {
   return getRelationStatement(context.database, relationName)
-    .all({ ids: JSON.stringify(ids) })
+    .all({ ids: JSON.stringify(ids), orgId: context.organization.id })
     .map((row) => row.id);
 }
 

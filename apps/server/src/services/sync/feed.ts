@@ -1,17 +1,11 @@
-import {
-  COLLECTION_NAMES,
-  redactNonConformity,
-  type BaseRecord,
-  type CollectionName,
-  type Member,
-  type SyncResponse,
-} from "@ottempera/domain";
+import { COLLECTION_NAMES, type CollectionName } from "@ottempera/domain";
 
 import {
   getRetentionDate,
   listChangedRecords,
   listVisibleRecords,
   type SequenceRange,
+  type SerializedRecord,
   type SyncContext,
 } from "./cacheQueries";
 import {
@@ -22,6 +16,7 @@ import {
   type Candidates,
 } from "./candidates";
 import { resolveCursor } from "./cursor";
+import { serializeSyncPage, type Changes } from "./serialization";
 import { getChainHead } from "../../core/auditChain";
 import type { ReadContext } from "../../core/context";
 import { encodeCursor } from "../../core/paging";
@@ -33,18 +28,18 @@ const SEQUENCES_PER_RANGE = 1000;
 const MAX_RANGES_PER_PAGE = 20;
 const FULL_PAGE_RECORD_COUNT = 1000;
 
-interface Changes {
-  records: Record<CollectionName, BaseRecord[]>;
-  removedIds: Record<CollectionName, string[]>;
+export interface SyncPage {
+  cursor: string;
+  /** A serialized `SyncResponse`. */
+  json: string;
 }
 
-function createEmptyChanges(): Changes {
-  const changes = { records: {}, removedIds: {} } as Changes;
-  for (const collection of COLLECTION_NAMES) {
-    changes.records[collection] = [];
-    changes.removedIds[collection] = [];
-  }
-  return changes;
+function addRecords({ records }: Changes, collection: CollectionName, newRecords: SerializedRecord[]): void {
+  records.set(collection, [...(records.get(collection) ?? []), ...newRecords]);
+}
+
+function addRemovedIds({ removedIds }: Changes, collection: CollectionName, ids: string[]): void {
+  removedIds.set(collection, [...new Set([...(removedIds.get(collection) ?? []), ...ids])]);
 }
 
 /** Adds the records that changed after `afterSequence`, and returns the sequence number that the page reaches. */
@@ -61,7 +56,7 @@ function addChangedRecords(
     const range = { afterSequence: sequence, lastSequence: Math.min(maxSequence, sequence + SEQUENCES_PER_RANGE) };
     for (const collection of COLLECTION_NAMES) {
       const records = listChangedRecords(context, collection, range);
-      changes.records[collection].push(...records);
+      addRecords(changes, collection, records);
       recordCount += records.length;
     }
     sequence = range.lastSequence;
@@ -69,22 +64,21 @@ function addChangedRecords(
   return sequence;
 }
 
-function addScopeChanges(context: SyncContext, { records, removedIds }: Changes, candidates: Candidates): void {
+function addScopeChanges(context: SyncContext, changes: Changes, candidates: Candidates): void {
   for (const [collection, candidateIds] of candidates) {
     const missingIds = new Set(candidateIds);
-    records[collection].forEach((record) => missingIds.delete(record.id));
-    for (const record of listVisibleRecords(context, collection, [...missingIds], "retained")) {
-      records[collection].push(record);
-      missingIds.delete(record.id);
-    }
-    removedIds[collection] = [...new Set([...removedIds[collection], ...missingIds])];
+    changes.records.get(collection)?.forEach((record) => missingIds.delete(record.id));
+    const enteringRecords = listVisibleRecords(context, collection, [...missingIds], "retained");
+    enteringRecords.forEach((record) => missingIds.delete(record.id));
+    addRecords(changes, collection, enteringRecords);
+    addRemovedIds(changes, collection, [...missingIds]);
   }
 }
 
-function addExpiredIds(context: SyncContext, { removedIds }: Changes, candidates: Candidates): void {
+function addExpiredIds(context: SyncContext, changes: Changes, candidates: Candidates): void {
   for (const [collection, candidateIds] of candidates) {
     const expiredIds = listVisibleRecords(context, collection, candidateIds, "expired").map((record) => record.id);
-    removedIds[collection] = [...new Set([...removedIds[collection], ...expiredIds])];
+    addRemovedIds(changes, collection, expiredIds);
   }
 }
 
@@ -96,17 +90,12 @@ function addIndirectChanges(context: SyncContext, changes: Changes, range: Seque
   addExpiredIds(context, changes, listRetentionCandidates(context, events));
 }
 
-/** A restricted member receives the names of colleagues, and not their contact details or spending power. */
-function redactMember(member: Member): Member {
-  return { ...member, userId: "", email: "", approvalLimitCents: 0 };
-}
-
-export function getSyncPage(readContext: ReadContext, encodedCursor: string | undefined): SyncResponse {
+export function getSyncPage(readContext: ReadContext, encodedCursor: string | undefined): SyncPage {
   const context = { ...readContext, retentionDate: getRetentionDate(readContext) };
   const head = getChainHead(context);
   const { cursor, resetReason } = resolveCursor(context, encodedCursor, head);
 
-  const changes = createEmptyChanges();
+  const changes: Changes = { records: new Map(), removedIds: new Map() };
   const lastSequence = addChangedRecords(context, changes, cursor.sequence, head.sequence);
   const afterSequence = Math.max(cursor.sequence, cursor.snapshotSequence);
   if (afterSequence < lastSequence) {
@@ -116,19 +105,12 @@ export function getSyncPage(readContext: ReadContext, encodedCursor: string | un
     addExpiredIds(context, changes, listAgedCandidates(context, cursor.retentionDate));
   }
 
-  const records = changes.records as SyncResponse["records"];
-  records.nonConformities = records.nonConformities.map((record) => redactNonConformity(context.member, record));
-  if (hasRestrictedScope(context.member)) {
-    records.members = records.members.map((member) =>
-      member.id === context.member.id ? member : redactMember(member),
-    );
-  }
-  return {
-    records,
-    removedIds: changes.removedIds,
-    cursor: encodeCursor({ ...cursor, sequence: lastSequence, head, retentionDate: context.retentionDate }),
+  const nextCursor = encodeCursor({ ...cursor, sequence: lastSequence, head, retentionDate: context.retentionDate });
+  const json = serializeSyncPage(context.member, changes, {
+    cursor: nextCursor,
     hasMore: lastSequence < head.sequence,
     resetReason,
     progress: lastSequence / head.sequence,
-  };
+  });
+  return { cursor: nextCursor, json };
 }

@@ -1,6 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 
-import { getCalendarDate, type Member } from "@ottempera/domain";
+import { canSignIn, getCalendarDate, type Member } from "@ottempera/domain";
 import { formatInTimeZone } from "date-fns-tz";
 
 import type { Dependencies, OrganizationContext } from "../../core/context";
@@ -36,9 +36,7 @@ function getApprovalSection(context: OrganizationContext, member: Member): Diges
 async function buildDigestMails(context: OrganizationContext): Promise<Map<Member, LocalizedMail>> {
   const { now, organization } = context;
   const workByMemberId = await collectDigestWork(context);
-  const recipients = listRecords(context, "members").filter(
-    (member) => member.active && member.hasPassword && member.isDigestEnabled,
-  );
+  const recipients = listRecords(context, "members").filter((member) => canSignIn(member) && member.isDigestEnabled);
   const mailByRecipient = new Map<Member, LocalizedMail>();
   for (const member of recipients) {
     const digest = { ...workByMemberId.get(member.id), approvals: getApprovalSection(context, member) };

@@ -1,5 +1,5 @@
 // Art. 6(2)(d). The mail goes out in a week without events too, because its head hash is the auditors' checkpoint.
-import { formatCalendarDate, getCalendarDate, type Member, type Organization } from "@ottempera/domain";
+import { canSignIn, formatCalendarDate, getCalendarDate, type Member, type Organization } from "@ottempera/domain";
 import { parseISO, startOfISOWeek } from "date-fns";
 
 import { getChainHead } from "../../core/auditChain";
@@ -16,9 +16,7 @@ const JOB_NAME = "sendSupervisoryMail";
 
 /** An address is unconfirmed until its invitation is accepted. */
 function listRecipients(context: OrganizationContext): Member[] {
-  return listRecords(context, "members", { role: "auditor" }).filter(
-    ({ active, hasPassword }) => active && hasPassword,
-  );
+  return listRecords(context, "members", { role: "auditor" }).filter(canSignIn);
 }
 
 function isMailDue(context: OrganizationContext): boolean {

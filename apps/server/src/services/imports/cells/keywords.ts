@@ -66,8 +66,14 @@ export const parseProcessType = createEnumParser<ProcessType>(
   { administrative: [], authorization: ["autorizzativo"], legal_obligation: ["adempimento", "obbligo di legge"] },
 );
 
+const SYNONYMS_BY_CATEGORY_KEY: Record<string, string[]> = {
+  fire_hydrant: ["idrante", "naspo", "hydrant", "hose reel"],
+};
+
 const categoryKeyByName = new Map(
-  ASSET_CATEGORIES.flatMap(({ key, name }) => [key, ...Object.values(name)].map((text) => [normalizeName(text), key])),
+  ASSET_CATEGORIES.flatMap(({ key, name }) =>
+    [key, ...Object.values(name), ...(SYNONYMS_BY_CATEGORY_KEY[key] ?? [])].map((text) => [normalizeName(text), key]),
+  ),
 );
 
 /** Returns the key of the catalog category that `text` names, or else `text` as the user's own category. */

@@ -14,8 +14,7 @@ function updateMatchedAsset(context: RowContext, asset: Asset, values: RowValues
   return updateAsset(context, asset.id, {
     version: asset.version,
     category: getChangedText(asset.category, values.category),
-    // What a survey found is not replaced by a spreadsheet that may be older.
-    condition: asset.lastSurveyId === null ? values.condition : undefined,
+    condition: values.condition,
     name: getChangedText(asset.name, values.name),
     position: getChangedText(asset.position, values.position),
     serialNumber: getChangedText(asset.serialNumber, values.serialNumber),
