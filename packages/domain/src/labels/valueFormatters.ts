@@ -66,8 +66,13 @@ export function formatBoolean(value: boolean, { language }: LanguageContext): st
   return value ? { en: "Yes", it: "Sì" }[language] : "No";
 }
 
+const NUMBER_FORMAT_BY_LANGUAGE = {
+  en: new Intl.NumberFormat(enGB.code, { maximumFractionDigits: 6 }),
+  it: new Intl.NumberFormat(it.code, { maximumFractionDigits: 6 }),
+};
+
 export function formatNumber(value: number, { language }: LanguageContext): string {
-  return value.toLocaleString(LOCALE_BY_LANGUAGE[language].code, { maximumFractionDigits: 6 });
+  return NUMBER_FORMAT_BY_LANGUAGE[language].format(value);
 }
 
 /** Italian groups a four-digit amount only when `useGrouping` is explicit. */
