@@ -37,6 +37,7 @@ export const coreScenes: Record<string, Scene> = {
     await pressControl(t("common.files.camera"));
     await page.getByRole("button", { name: /\.jpg$/ }).waitFor();
     await pressControl(t("common.files.pdf"));
+    await page.getByText("document.pdf").waitFor();
     await saveScreenshot("detail");
     await pressControl(t("common.moreActions"));
     await saveScreenshot("menu");

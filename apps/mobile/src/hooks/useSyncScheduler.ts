@@ -1,9 +1,9 @@
 import { useEffect } from "react";
 import { useStore } from "zustand";
 
+import { useIsInForeground } from "./useIsInForeground";
 import type { Account } from "../sync/account";
 import { startSyncScheduler } from "../sync/scheduler";
-import { useIsInForeground } from "./useIsInForeground";
 
 /** Syncs `account` in the foreground while it is selected or has changes to send. Returning to the foreground syncs at once. */
 export function useSyncScheduler(account: Account, isSelected: boolean): void {

@@ -11,6 +11,9 @@ import { useAdapters } from "../../hooks/useRuntime";
 import { createStyles, radius, spacing } from "../../theme";
 import { BlockingSpinner, Column, Icon, Notice, Text, Touchable, type IconName } from "../ui";
 
+// Three buttons share the width of a card until the text is large enough to stack them.
+const MAX_LABEL_SCALE_IN_ROW = 1.05;
+
 const ICON_BY_SOURCE: Record<FileSource, IconName> = {
   camera: "photo-camera",
   gallery: "photo-library",
@@ -44,7 +47,11 @@ export function FilePickerButtons({ sources, fileCount, onStored }: FilePickerBu
             style={[styles.button, !hasLargeText && styles.equalWidth]}
           >
             <Icon name={ICON_BY_SOURCE[source]} size={24} color="primary" />
-            <Text variant="label" color="primary" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="label"
+              color="primary"
+              maxFontSizeMultiplier={hasLargeText ? undefined : MAX_LABEL_SCALE_IN_ROW}
+            >
               {t(`common.files.${source}`)}
             </Text>
           </Touchable>
