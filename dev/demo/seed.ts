@@ -1,15 +1,15 @@
 // Creates the demo data through the server's services, one simulated day at a time, so its audit trail is real.
 import { addCalendarDays, getCalendarDate, type Member } from "@ottempera/domain";
 
-import type { Dependencies, WriteContext } from "../../apps/server/src/core/context";
-import { runTransaction, type Synchronous } from "../../apps/server/src/core/transaction";
+import type { Dependencies } from "../../apps/server/src/core/context";
+import { runTransaction } from "../../apps/server/src/core/transaction";
 import { getActiveMembership } from "../../apps/server/src/services/auth/authentication";
 import { hashPassword } from "../../apps/server/src/services/auth/passwordHash";
 import { markOverdueActivities } from "../../apps/server/src/tasks/jobs/markOverdueActivities";
 import { createFakeClock } from "../fakes/server/clock";
 import { TEST_PASSWORD } from "../logins";
 import { createDemoCompany, createEmptyOrganizations } from "./company";
-import { HISTORY_DAYS, type Demo } from "./demo";
+import { HISTORY_DAYS, type Demo, type ServiceCall } from "./demo";
 import { performDailyWork } from "./routine";
 import { activitySteps } from "./steps/activities";
 import { controlSteps } from "./steps/controls";
@@ -31,10 +31,7 @@ export async function seedDemoData(serverDependencies: Dependencies): Promise<vo
 
   const passwordHash = await hashPassword(TEST_PASSWORD);
   const company = await runTransaction(dependencies, (transaction) => createDemoCompany(transaction, passwordHash));
-  function runAs<Result>(
-    { userId, orgId }: Member,
-    callService: (context: WriteContext) => Result & Synchronous<Result>,
-  ): Promise<Result> {
+  function runAs<Result>({ userId, orgId }: Member, callService: ServiceCall<Result>): Promise<Result> {
     clock.advanceMinutes(3);
     return runTransaction<Result>(dependencies, (transaction) =>
       callService({ ...transaction, ...getActiveMembership(transaction.database, userId, orgId) }),

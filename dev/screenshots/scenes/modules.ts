@@ -90,6 +90,15 @@ export const moduleScenes: Record<string, Scene> = {
     await saveScreenshot("add-errors");
   },
 
+  async "modules-auditor"(driver) {
+    await driver.signIn(TEST_EMAIL_BY_ROLE.auditor);
+    await driver.saveScreenshot("dashboard");
+    for (const moduleKey of ["health_safety", "environment", "facilities"]) {
+      await openModule(driver, moduleKey);
+      await driver.saveScreenshot(moduleKey);
+    }
+  },
+
   async "modules-operator"(driver) {
     await driver.signIn(TEST_EMAIL_BY_ROLE.operator);
     await openModule(driver, "fire_safety");

@@ -77,7 +77,7 @@ export const organization: typeof english = {
     amountHint: "Lascia vuoto per nessun potere di spesa. Ogni modifica è segnalata all'Organismo di Vigilanza.",
     none: "Nessun potere di spesa",
     explanation:
-      "Nessuno imposta il proprio limite. Li imposta un amministratore; il suo, anche un responsabile compliance.",
+      "Nessuno imposta il proprio limite. Lo fa un amministratore o, per gli amministratori, anche un responsabile compliance.",
   },
   work: {
     activityCount_one: "{{count}} attività da svolgere",

@@ -32,7 +32,7 @@ export function AuditLogScreen({ route }: ScreenProps<"AuditLog">): ReactElement
     <Row isWrapping>
       <Button
         label={t("audit.export")}
-        icon="file-download"
+        icon="ios-share"
         variant="secondary"
         isFlexible
         isLoading={exportAction.isRunning}

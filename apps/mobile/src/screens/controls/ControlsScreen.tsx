@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { PreventionSection, SupervisionSection } from "./ControlSections";
 import { GapSection } from "./GapSection";
-import { AcknowledgementNotice } from "../../components/controls/AcknowledgementNotice";
+import { UnreadModelNotice } from "../../components/controls/AcknowledgementNotice";
 import { Page, QueryView } from "../../components/layout";
 import { Card, ListRow, Notice } from "../../components/ui";
 import { usePermission } from "../../hooks/useAccount";
@@ -20,7 +20,7 @@ function ControlsView({ overview }: { overview: ControlsOverview }): ReactElemen
   const { model } = overview;
   return (
     <Page refresh={refresh}>
-      <AcknowledgementNotice />
+      {model?.isAcknowledgementDue && <UnreadModelNotice modelVersionId={model.modelVersion.id} />}
       <Card>
         <ListRow
           icon="menu-book"

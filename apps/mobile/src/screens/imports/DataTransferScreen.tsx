@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
 import { Page } from "../../components/layout";
-import { Icon, ListRow, Section, Text, useNamedColor, type IconName } from "../../components/ui";
+import { ListRow, Section, Text, useNamedColor, type IconName } from "../../components/ui";
 import { usePermission, useProfile } from "../../hooks/useAccount";
 import { useAsyncAction, useServerCommand } from "../../hooks/useCommand";
 import { useLanguage } from "../../hooks/useFormatter";
@@ -32,10 +32,9 @@ function ExportRow({ entityType }: { entityType: ImportEntityType }): ReactEleme
   return (
     <ListRow
       title={t(`imports.exportTitle.${entityType}`)}
-      icon={ICON_BY_ENTITY_TYPE[entityType]}
-      tone="neutral"
+      icon="ios-share"
       hasChevron={false}
-      accessory={exportAction.isRunning ? <ActivityIndicator color={spinnerColor} /> : <Icon name="ios-share" />}
+      accessory={exportAction.isRunning && <ActivityIndicator color={spinnerColor} />}
       onPress={() => exportAction.run(entityType, language, t(`imports.fileNames.${entityType}`))}
     />
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card, Column, Row, Text } from "../../components/ui";
+import { useHasLargeText } from "../../hooks/useHasLargeText";
 
 export const TONE_BY_OUTCOME = {
   created: "success",
@@ -13,6 +14,7 @@ export const TONE_BY_OUTCOME = {
 
 export function OutcomeCounts({ result }: { result: ImportResult }): ReactElement {
   const { t } = useTranslation();
+  const flexBasis = useHasLargeText() ? "100%" : "40%";
   const outcomes = [
     { outcome: "created", count: result.createdCount },
     { outcome: "updated", count: result.updatedCount },
@@ -24,7 +26,7 @@ export function OutcomeCounts({ result }: { result: ImportResult }): ReactElemen
       {outcomes.map(({ outcome, count }) => {
         const label = t(`imports.${result.isApplied ? "result" : "preview"}.${outcome}`);
         return (
-          <Card key={outcome} style={{ flexGrow: 1, flexBasis: "40%" }}>
+          <Card key={outcome} style={{ flexGrow: 1, flexBasis }}>
             <Column accessible aria-label={`${label}: ${count}`}>
               <Text variant="display" color={count > 0 ? TONE_BY_OUTCOME[outcome] : "textSecondary"}>
                 {count}

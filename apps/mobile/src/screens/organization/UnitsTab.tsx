@@ -60,11 +60,12 @@ function UnitRow({ node, onPress }: { node: UnitNode; onPress: () => void }): Re
     <Row gap="xs" style={{ marginLeft: indentationSteps * spacing.xxl }}>
       {depth > 0 && <Icon name="subdirectory-arrow-right" />}
       <Card onPress={onPress} style={{ flex: 1, paddingVertical: spacing.xs }}>
-        <ListRow
-          title={unit.name}
-          description={facts.filter(Boolean).join(" · ")}
-          accessory={<Icon name="more-horiz" />}
-        />
+        <Row>
+          <Column isFlexible>
+            <ListRow title={unit.name} description={facts.filter(Boolean).join(" · ")} />
+          </Column>
+          <Icon name="more-horiz" />
+        </Row>
       </Card>
     </Row>
   );
