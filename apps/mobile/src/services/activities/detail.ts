@@ -74,7 +74,3 @@ export async function buildActivityDetail(context: QueryContext, activity: Activ
     nextOccurrence: isFinished ? await findNextOccurrence(context, activity) : null,
   };
 }
-
-export async function getActivityDetail(context: QueryContext, activityId: string): Promise<ActivityDetail> {
-  return buildActivityDetail(context, await getRecord(context, "activities", activityId));
-}
