@@ -4,7 +4,7 @@ import type { DefaultValues, FieldValues, UseFormReturn } from "react-hook-form"
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 
-import { hideToast, showToast } from "./toast";
+import { showToast } from "./toast";
 import { useAccount } from "./useAccount";
 import { useAppNavigation } from "./useAppNavigation";
 import { useAsyncAction } from "./useCommand";
@@ -80,8 +80,6 @@ export function useDraftForm<Input extends FieldValues, Output, Base, Result>(
       return options.saveValues(context, values, baseRecord);
     });
     isSavedRef.current = true;
-    // The error of an earlier attempt may still be on screen.
-    hideToast();
     (options.onSaved ?? (() => navigation.goBack()))(result);
   });
 

@@ -8,6 +8,7 @@ import { AppHeader } from "./AppHeader";
 import { routes, type RouteParams } from "./routes";
 import { SyncBanner } from "../components/layout";
 import { Column } from "../components/ui";
+import { hideErrorToast } from "../hooks/toast";
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -22,7 +23,7 @@ export function MainStack(): ReactElement {
     <Stack.Navigator
       initialRouteName="Dashboard"
       screenOptions={{ header: (props) => <AppHeader {...props} /> }}
-      screenListeners={{ blur: () => Keyboard.dismiss() }}
+      screenListeners={{ blur: () => Keyboard.dismiss(), focus: hideErrorToast }}
       screenLayout={({ route, navigation, children }) => (
         <Column
           isFlexible

@@ -20,7 +20,7 @@ export function useRejectionAlerts(navigation: NavigationContainerRef<RouteParam
     if (!item?.rejection) {
       return;
     }
-    showToast("error", getRejectionMessage(item.rejection), getItemLabel(item));
+    showToast("rejection", getRejectionMessage(item.rejection), getItemLabel(item));
     const isRecent = differenceInSeconds(adapters.system.getCurrentTime(), item.createdAt) <= MAX_RECENT_SAVE_SECONDS;
     if (item.rejection.code === "version_conflict" && isRecent) {
       navigation.navigate("Conflict", { actionId: item.actionId });

@@ -8,5 +8,5 @@ export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps
 
 /** The screen and the header title of each route of an area. */
 export type RouteTable<Params> = {
-  [Name in keyof Params & keyof RouteParams]?: { component: ComponentType<ScreenProps<Name>>; titleKey: ParseKeys };
+  [Name in keyof Params & keyof RouteParams]: { component: ComponentType<ScreenProps<Name>>; titleKey: ParseKeys };
 };

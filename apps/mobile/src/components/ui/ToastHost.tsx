@@ -19,12 +19,12 @@ function ToastCard({ type, text1, text2, isVisible, hide }: ToastConfigParams<un
     <Touchable
       role="alert"
       onPress={() => hide()}
-      style={[styles.toast, type === "error" ? styles.error : styles.success]}
+      style={[styles.toast, type === "success" ? styles.success : styles.error]}
     >
-      {type === "error" ? (
-        <Icon name="error" color="danger" size={24} />
-      ) : (
+      {type === "success" ? (
         <Icon name="check-circle" color="success" size={24} />
+      ) : (
+        <Icon name="error" color="danger" size={24} />
       )}
       <Column isFlexible>
         <Text variant="label">{text1}</Text>
@@ -41,26 +41,27 @@ function ToastCard({ type, text1, text2, isVisible, hide }: ToastConfigParams<un
 const toastConfig: ToastConfig = {
   success: (params) => <ToastCard {...params} />,
   error: (params) => <ToastCard {...params} />,
+  rejection: (params) => <ToastCard {...params} />,
 };
 
 export function ToastHost(): ReactElement {
-  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + spacing.xs} />;
 }
 
 const useStyles = createStyles((colors) => ({
   toast: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.toast,
     backgroundColor: colors.card,
     boxShadow: `0 4px 16px -4px ${colors.backdrop}`,
   },
-  error: { width: "92%", maxWidth: MAX_TOAST_WIDTH },
-  // Narrow enough to leave the header's buttons free, because Back is often the next tap.
+  // A toast lies over the header's title, so that it covers neither Back nor the first field of a form.
+  error: { alignSelf: "flex-end", width: "84%", maxWidth: MAX_TOAST_WIDTH, marginRight: spacing.xs },
   success: { maxWidth: "72%" },
 }));

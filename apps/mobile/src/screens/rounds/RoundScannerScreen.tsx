@@ -7,7 +7,7 @@ import { RoundProgressBar } from "../../components/field/RoundProgressBar";
 import { ScannerPage } from "../../components/field/ScannerPage";
 import { EmptyState, QueryView } from "../../components/layout";
 import { Button } from "../../components/ui";
-import { hideToast, showToast } from "../../hooks/toast";
+import { hideErrorToast, showToast } from "../../hooks/toast";
 import { useAccount } from "../../hooks/useAccount";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useCacheQuery } from "../../hooks/useQueries";
@@ -28,7 +28,7 @@ function RoundScanner({ round, entries }: { round: Activity; entries: RoundEntry
   async function openScannedEntry(barcode: ScannedBarcode): Promise<void> {
     const scan = await resolveRoundScan(createContext(account), round, barcode);
     if (scan.type === "in_round") {
-      hideToast();
+      hideErrorToast();
       setScannedEntry(scan.entry);
     } else {
       showToast("error", t(`field.round.excluded.${scan.type}`, { code: scan.code, siteName: scan.siteName }));
