@@ -77,16 +77,18 @@ export type NewAuditEvent = Pick<AuditEvent, "entityType" | "entityId" | "entity
 export function appendAuditEvent(context: AuditedContext, event: NewAuditEvent): number {
   const head = getChainHead(context);
   const row = {
-    ...event,
     id: randomUUID(),
     orgId: context.organization.id,
     sequence: head.sequence + 1,
     actorId: context.member?.id ?? null,
+    entityType: event.entityType,
+    entityId: event.entityId,
+    action: event.action,
     // SQLite does not round-trip a lone surrogate, which would make the stored label differ from the hashed one.
     entityLabel: event.entityLabel.toWellFormed(),
     diff: JSON.stringify(event.diff),
     at: context.now.toISOString(),
   };
-  getInsertStatement(context.database).run({ ...row, hash: calculateEventHash(head.hash, row) });
+  getInsertStatement(context.database).run({ hash: calculateEventHash(head.hash, row), ...row });
   return row.sequence;
 }

@@ -5,6 +5,7 @@ import { readMigrationFiles, type MigrationMeta } from "drizzle-orm/migrator";
 export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 
 const DRIZZLE_CONFIG = { casing: "snake_case" } as const;
+const SHORT_CHECKPOINT_PAGE_COUNT = 200;
 
 /** `user_version` counts the applied migrations, which also identifies a database from a newer release. */
 function getSupportedSchemaVersion(connection: Sqlite.Database, migrations: MigrationMeta[]): number {
@@ -53,6 +54,23 @@ export function openReadOnlyDatabase(filePath: string, migrationsDirectory: stri
   const connection = new Sqlite(filePath, { readonly: true });
   getSupportedSchemaVersion(connection, readMigrationFiles({ migrationsFolder: migrationsDirectory }));
   return drizzle(connection, DRIZZLE_CONFIG);
+}
+
+/**
+ * For a long series of writes. A checkpoint of the default 1,000 pages delays every request by some 20 ms; smaller ones
+ * cost throughput, and so are not the default. Calls must not overlap.
+ */
+export async function runWithShortCheckpoints<Result>(
+  { $client }: Database,
+  callback: () => Promise<Result>,
+): Promise<Result> {
+  const pageCount = $client.pragma("wal_autocheckpoint", { simple: true }) as number;
+  $client.pragma(`wal_autocheckpoint = ${SHORT_CHECKPOINT_PAGE_COUNT}`);
+  try {
+    return await callback();
+  } finally {
+    $client.pragma(`wal_autocheckpoint = ${pageCount}`);
+  }
 }
 
 /**

@@ -30,8 +30,8 @@ const getListStatement = cacheStatement((database, collection: CollectionName, .
   const table = getRecordTable(collection);
   const columns = getRecordColumns(table);
   const fieldConditions = fieldNames.map((fieldName) => sql`${columns[fieldName]} is ${sql.placeholder(fieldName)}`);
-  // `likely` keeps the planner from preferring the organization index to an index on one of the fields.
-  const isInOrganization = sql`likely(${table.orgId} = ${sql.placeholder("orgId")})`;
+  // With this likelihood the planner prefers an index on one of the fields to the organization index, and both to a scan.
+  const isInOrganization = sql`likelihood(${table.orgId} = ${sql.placeholder("orgId")}, 0.1)`;
   return database
     .select({ record: selectRecord(table) })
     .from(table)
@@ -45,7 +45,7 @@ function findVisibleRecord<Name extends CollectionName>(
   id: string,
 ): RecordByCollection[Name] | undefined {
   const isRestricted = member !== null && hasRestrictedScope(member);
-  const parameters = member ? { ...getScopeParameters(member), id } : { orgId: organization.id, id };
+  const parameters = member ? { id, ...getScopeParameters(member) } : { orgId: organization.id, id };
   const record = getByIdStatement(database, collection, isRestricted, true).get(parameters)?.record;
   if (record === undefined && getByIdStatement(database, collection, isRestricted, false).get(parameters)) {
     throw new ApiError("module_disabled", `id=${id} in ${collection} belongs to a disabled module`);

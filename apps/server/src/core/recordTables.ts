@@ -41,8 +41,8 @@ export function selectRecordJson(table: RecordTable): SQL<string> {
 }
 
 /**
- * Selects a whole record as one value, for frequent queries. SQLite builds it as JSON, and parsing that takes half the
- * time of Drizzle's mapping of each column.
+ * Selects a whole record as one value, for frequent queries. SQLite builds it as JSON, and parsing that is faster
+ * than Drizzle's mapping of each column.
  */
 export function selectRecord<Table extends RecordTable>(table: Table): SQL<Omit<Table["$inferSelect"], "sequence">> {
   return selectRecordJson(table).mapWith(JSON.parse);

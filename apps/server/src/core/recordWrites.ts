@@ -103,7 +103,7 @@ function writeChanges<Name extends CollectionName>(
   const diff = { ...buildAuditDiff({}, auditDetails), ...buildAuditDiff(record, changedFields) };
   const sequence = auditRecord(context, collection, updatedRecord, action, diff);
   const statement = getUpdateStatement(context.database, collection, ...Object.keys(values), "sequence");
-  if (statement.run({ ...values, sequence, id: record.id, previousVersion: record.version }).changes === 0) {
+  if (statement.run({ id: record.id, previousVersion: record.version, ...values, sequence }).changes === 0) {
     throw new Error(`version=${record.version} of id=${record.id} was replaced earlier in this transaction`);
   }
   return updatedRecord;

@@ -7,6 +7,9 @@ import type { ApiInstance } from "../types";
 export function registerRequestLog(app: ApiInstance): void {
   app.addHook("onResponse", (request, reply, done) => {
     const level = reply.statusCode >= 400 ? "info" : "debug";
+    if (level === "debug" && request.log.level !== "debug") {
+      return done();
+    }
     const entry = {
       method: request.method,
       route: request.routeOptions.url,

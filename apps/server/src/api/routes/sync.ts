@@ -8,6 +8,10 @@ import { listUnusedKeys } from "../../services/idempotency";
 import { getSyncPage, type SyncPage } from "../../services/sync/feed";
 import type { ApiInstance } from "../types";
 
+// A usual page takes a few milliseconds. Pages that wait for the thread pool instead hold their buffers until a full
+// garbage collection, which costs 60 MB when many devices sync at once.
+const MAX_INLINE_COMPRESSION_BYTES = 4 * 1024 * 1024;
+
 export function registerSyncRoutes(app: ApiInstance): void {
   const getEmptyPages = createReadCache<SyncPage>();
 
@@ -31,7 +35,12 @@ export function registerSyncRoutes(app: ApiInstance): void {
     "/sync",
     {
       config: { permission: "records.read" },
-      compress: { encodings: ["gzip"], threshold: 4096, zlibOptions: { level: 2, chunkSize: 128 * 1024 } },
+      compress: {
+        encodings: ["gzip"],
+        threshold: 4096,
+        syncThreshold: MAX_INLINE_COMPRESSION_BYTES,
+        zlibOptions: { level: 1 },
+      },
       schema: {
         summary: "Get the changes after a cursor",
         querystring: syncQuerySchema,

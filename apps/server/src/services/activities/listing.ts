@@ -22,21 +22,24 @@ const FILTER_CONDITIONS = {
 type FilterName = keyof typeof FILTER_CONDITIONS;
 const FILTER_NAMES = Object.keys(FILTER_CONDITIONS) as FilterName[];
 
-const getPageStatement = cacheStatement((database, isRestricted: boolean, ...filterNames: FilterName[]) =>
-  database
+const getPageStatement = cacheStatement((database, isRestricted: boolean, ...filterNames: FilterName[]) => {
+  const isVisible = getVisibilityCondition("activities", isRestricted);
+  // The unary plus makes the planner sort the rows of one process or site, instead of scanning all by due date.
+  const hasParentFilter = filterNames.includes("processId") || filterNames.includes("siteId");
+  return database
     .select({ record: selectRecord(activities) })
     .from(activities)
     .where(
       and(
-        getVisibilityCondition("activities", isRestricted),
+        hasParentFilter ? sql`+(${isVisible})` : isVisible,
         sql`(${activities.dueDate}, ${activities.id}) > (${sql.placeholder("afterDueDate")}, ${sql.placeholder("afterId")})`,
         ...filterNames.map((filterName) => FILTER_CONDITIONS[filterName]),
       ),
     )
     .orderBy(activities.dueDate, activities.id)
     .limit(limitPlaceholder)
-    .prepare(),
-);
+    .prepare();
+});
 
 /** Lists the caller's activities by due date, including the old ones that the sync feed leaves out. */
 export function listActivities({ database, member }: ReadContext, query: ListActivitiesQuery): Page<Activity> {

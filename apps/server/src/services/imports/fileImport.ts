@@ -13,7 +13,7 @@ import { assertCanImport, importRow, type ImportPass } from "./rowImport";
 import { runOnScratchDatabase } from "./scratchDatabase";
 import { runOnTemporaryConnection } from "./temporaryConnection";
 import type { Dependencies, Transaction } from "../../core/context";
-import type { Database } from "../../core/database";
+import { runWithShortCheckpoints, type Database } from "../../core/database";
 import { runTransaction } from "../../core/transaction";
 import { appendFileEvent } from "../audit/fileEvents";
 import { getActiveMembership } from "../auth/authentication";
@@ -113,7 +113,7 @@ export async function importFile(
       return { ...createEmptyResult(table, mapper.mapping), invalidRowCount, rowErrors };
     }
   }
-  const result = { ...(await runPass(database, "writing")), isApplied: true };
+  const result = { ...(await runWithShortCheckpoints(database, () => runPass(database, "writing"))), isApplied: true };
   const { createdCount, updatedCount } = result;
   if (createdCount + updatedCount > 0) {
     await runTransaction({ database, clock }, (transaction) =>

@@ -1,5 +1,5 @@
-// Records go into the response as the JSON that SQLite built. Parsing and serializing them again would slow a full
-// sync by a third.
+// Records go into the response as the JSON that SQLite built. Parsing and serializing them again would be a large
+// part of the time of a full sync.
 import {
   COLLECTION_NAMES,
   redactMember,
