@@ -3,7 +3,7 @@ import axios, { AxiosError, type AxiosAdapter, type AxiosResponse, type Internal
 
 import type { ApiInstance } from "../../apps/server/src/api/types";
 
-export type NetworkFault =
+type NetworkFault =
   /** The request never reaches the server. */
   | { type: "unreachable" }
   /** The server handles the request, and its response never arrives. */
@@ -14,7 +14,7 @@ export type NetworkFault =
   | { type: "status"; status: number; body?: string };
 
 /** `requestLine` is the method and path, such as `POST /surveys`. */
-export type FaultSelector = (requestLine: string) => NetworkFault | null;
+type FaultSelector = (requestLine: string) => NetworkFault | null;
 
 export interface FakeHttpTransport {
   adapter: AxiosAdapter;
