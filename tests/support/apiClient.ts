@@ -37,32 +37,37 @@ export function buildFormData(fields, bytes, fileName) {
 
 /** The HTTP API as one member. `getHeaders` supplies the authentication headers. */
 export function createApiClient(server, getHeaders) {
-  async function request(method, url, body, headers) {
+  async function sendMemberRequest(method, url, body, headers) {
     return sendRequest(server, method, url, body, { ...(await getHeaders()), ...headers });
   }
 
   return {
-    request,
+    sendRequest: sendMemberRequest,
     getHeaders,
-    get: (url) => request("GET", url),
-    post: (url, body, headers) => request("POST", url, body, headers),
-    put: (url, body, headers) => request("PUT", url, body, headers),
-    patch: (url, body, headers) => request("PATCH", url, body, headers),
-    delete: (url) => request("DELETE", url),
+    get: (url) => sendMemberRequest("GET", url),
+    post: (url, body, headers) => sendMemberRequest("POST", url, body, headers),
+    put: (url, body, headers) => sendMemberRequest("PUT", url, body, headers),
+    patch: (url, body, headers) => sendMemberRequest("PATCH", url, body, headers),
+    delete: (url) => sendMemberRequest("DELETE", url),
 
     uploadAttachment(
       ownerType,
       ownerId,
       { id = randomUUID(), bytes = SAMPLE_PDF_BYTES, fileName = "report.pdf", headers } = {},
     ) {
-      return request("POST", "/attachments", buildFormData({ id, ownerType, ownerId }, bytes, fileName), headers);
+      return sendMemberRequest(
+        "POST",
+        "/attachments",
+        buildFormData({ id, ownerType, ownerId }, bytes, fileName),
+        headers,
+      );
     },
 
     /** Follows the sync feed from `cursor` to its end and merges the pages. */
     async pullChanges(cursor = "") {
-      const feed = getSuccessBody(await request("GET", `/sync?cursor=${cursor}`));
+      const feed = getSuccessBody(await sendMemberRequest("GET", `/sync?cursor=${cursor}`));
       while (feed.hasMore) {
-        const page = getSuccessBody(await request("GET", `/sync?cursor=${feed.cursor}`));
+        const page = getSuccessBody(await sendMemberRequest("GET", `/sync?cursor=${feed.cursor}`));
         for (const collection of Object.keys(page.records)) {
           feed.records[collection].push(...page.records[collection]);
           feed.removedIds[collection].push(...page.removedIds[collection]);

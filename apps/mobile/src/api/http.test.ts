@@ -10,13 +10,13 @@ let response;
 
 beforeEach(async () => {
   vi.useFakeTimers();
-  const http = (config) =>
+  const deferResponse = (config) =>
     new Promise((resolve, reject) => {
       requestConfig = config;
       sendResponse = () => resolve({ status: 200, data: '{"isStored":true}', headers: {}, config });
       config.signal.addEventListener("abort", () => reject(new Error("aborted")));
     });
-  const client = createHttpClient({ http } as Adapters, "https://ottempera.example.com");
+  const client = createHttpClient({ http: deferResponse } as Adapters, "https://ottempera.example.com");
   response = client.sendRequest({ method: "GET", path: "/sync" }).catch((error) => error);
   await vi.advanceTimersByTimeAsync(0);
 });

@@ -48,7 +48,7 @@ export function useAsyncAction<Parameters extends unknown[], Result>(
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 
-  async function run(...parameters: Parameters): Outcome<Result> {
+  async function runAction(...parameters: Parameters): Outcome<Result> {
     if (isRunningRef.current) {
       return null;
     }
@@ -60,7 +60,7 @@ export function useAsyncAction<Parameters extends unknown[], Result>(
     return outcome;
   }
 
-  return { run, isRunning };
+  return { run: runAction, isRunning };
 }
 
 /** Binds a command that needs a connection to the account. */

@@ -16,13 +16,15 @@ describe("requests", () => {
   it("accepts an empty DELETE with a JSON content type", async () => {
     const unit = await createUnit(company);
 
-    expect((await company.admin.request("DELETE", `/units/${unit.id}?version=1`, "", JSON_HEADERS)).status).toBe(200);
+    expect((await company.admin.sendRequest("DELETE", `/units/${unit.id}?version=1`, "", JSON_HEADERS)).status).toBe(
+      200,
+    );
   });
 
   it("accepts an upper-case X-Organization-Id", async () => {
     const headers = { "x-organization-id": company.organization.id.toUpperCase() };
 
-    expect((await company.officer.request("GET", "/activities", undefined, headers)).status).toBe(200);
+    expect((await company.officer.sendRequest("GET", "/activities", undefined, headers)).status).toBe(200);
   });
 
   it("treats an upper-case id as its lower-case form", async () => {

@@ -20,7 +20,7 @@ beforeEach(async () => {
   server = company.server;
 });
 
-function post(url, body, headers) {
+function sendPostRequest(url, body, headers) {
   return sendRequest(server, "POST", url, body, headers);
 }
 
@@ -29,7 +29,7 @@ async function startSession() {
 }
 
 function postRefresh({ refreshToken }) {
-  return post("/auth/refresh", { refreshToken });
+  return sendPostRequest("/auth/refresh", { refreshToken });
 }
 
 async function getAccessStatus(session) {
@@ -41,7 +41,7 @@ async function deactivateOfficer() {
 }
 
 async function resetPassword(password = NEW_PASSWORD) {
-  getSuccessBody(await post("/auth/password", { token: await requestResetToken(server, EMAIL), password }));
+  getSuccessBody(await sendPostRequest("/auth/password", { token: await requestResetToken(server, EMAIL), password }));
 }
 
 describe("sign-in", () => {
@@ -143,7 +143,7 @@ describe("session", () => {
     const session = await startSession();
     const successor = (await postRefresh(session)).body;
 
-    await post("/auth/logout", { refreshToken: session.refreshToken });
+    await sendPostRequest("/auth/logout", { refreshToken: session.refreshToken });
 
     expect(await getAccessStatus(successor)).toBe(401);
     expect((await postRefresh(successor)).status).toBe(401);
@@ -152,7 +152,7 @@ describe("session", () => {
   it("keeps the user's other devices signed in at logout", async () => {
     const otherSession = await startSession();
 
-    await post("/auth/logout", { refreshToken: (await startSession()).refreshToken });
+    await sendPostRequest("/auth/logout", { refreshToken: (await startSession()).refreshToken });
 
     expect(await getAccessStatus(otherSession)).toBe(200);
   });
@@ -160,13 +160,13 @@ describe("session", () => {
 
 describe("password reset", () => {
   it.each([EMAIL, "unknown@example.com"])("answers a request for %s with an empty object", async (email) => {
-    expect(getSuccessBody(await post("/auth/reset", { email }))).toEqual({});
+    expect(getSuccessBody(await sendPostRequest("/auth/reset", { email }))).toEqual({});
   });
 
   it("sends nothing to an unknown or deactivated address", async () => {
     await deactivateOfficer();
 
-    await Promise.all([EMAIL, "unknown@example.com"].map((email) => post("/auth/reset", { email })));
+    await Promise.all([EMAIL, "unknown@example.com"].map((email) => sendPostRequest("/auth/reset", { email })));
     await deliverMail(server);
 
     expect(server.mailer.sentMails).toEqual([]);
@@ -197,7 +197,10 @@ describe("password reset", () => {
   it("accepts one of two simultaneous uses of a link", async () => {
     const request = { token: await requestResetToken(server, EMAIL), password: NEW_PASSWORD };
 
-    const responses = await Promise.all([post("/auth/password", request), post("/auth/password", request)]);
+    const responses = await Promise.all([
+      sendPostRequest("/auth/password", request),
+      sendPostRequest("/auth/password", request),
+    ]);
 
     expect(responses.map((response) => response.status).sort()).toEqual([200, 400]);
   });
@@ -206,7 +209,7 @@ describe("password reset", () => {
     const token = await requestResetToken(server, EMAIL);
     await resetPassword();
 
-    expect((await post("/auth/password", { token, password: NEW_PASSWORD })).body.code).toBe("invalid_link");
+    expect((await sendPostRequest("/auth/password", { token, password: NEW_PASSWORD })).body.code).toBe("invalid_link");
   });
 
   it.each([
@@ -216,13 +219,17 @@ describe("password reset", () => {
     const token = await requestResetToken(server, EMAIL);
     server.clock.advanceMinutes(minuteCount);
 
-    expect((await post("/auth/password", { token, password: NEW_PASSWORD })).status).toBe(expectedStatus);
+    expect((await sendPostRequest("/auth/password", { token, password: NEW_PASSWORD })).status).toBe(expectedStatus);
   });
 });
 
 describe("password change", () => {
   function postPasswordChange(session, currentPassword = TEST_PASSWORD) {
-    return post("/auth/change-password", { currentPassword, newPassword: NEW_PASSWORD }, buildSessionHeaders(session));
+    return sendPostRequest(
+      "/auth/change-password",
+      { currentPassword, newPassword: NEW_PASSWORD },
+      buildSessionHeaders(session),
+    );
   }
 
   it("replaces the password", async () => {
