@@ -20,6 +20,8 @@ const TRANSFORMED_PACKAGES = [
 
 export default {
   testTimeout: 180_000,
+  // A worker keeps the modules of every file that it ran. At 2 GB it needs longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: "512MB",
   projects: ["ios", "android"].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
