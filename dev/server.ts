@@ -11,7 +11,10 @@ import { createServer } from "../apps/server/src/api/createServer";
 import { readHttpConfig } from "../apps/server/src/core/config";
 import { systemClock, type Dependencies } from "../apps/server/src/core/context";
 import { openDataDirectory } from "../apps/server/src/core/dataDirectory";
+import { queuedMails } from "../apps/server/src/models";
 import { startServer } from "../apps/server/src/startServer";
+import { sendDailyDigests } from "../apps/server/src/tasks/jobs/sendDailyDigests";
+import { sendSupervisoryMail } from "../apps/server/src/tasks/jobs/sendSupervisoryMail";
 
 const DATA_DIRECTORY = join(import.meta.dirname, "data/demo");
 
@@ -38,12 +41,20 @@ function openDependencies(dataDirectory: string): Dependencies {
   };
 }
 
+/** The mail about a year of history would scroll the test logins and Metro's QR code out of the terminal. */
+async function discardHistoryMail(dependencies: Dependencies): Promise<void> {
+  await sendDailyDigests(dependencies);
+  await sendSupervisoryMail(dependencies);
+  dependencies.database.delete(queuedMails).run();
+}
+
 /** Seeds a temporary directory and renames it, so an interrupted start leaves no partial demo. */
 async function createDemoDirectory(): Promise<void> {
   const temporaryDirectory = `${DATA_DIRECTORY}.partial`;
   rmSync(temporaryDirectory, { recursive: true, force: true });
   const dependencies = openDependencies(temporaryDirectory);
   await seedDemoData(dependencies);
+  await discardHistoryMail(dependencies);
   dependencies.database.$client.close();
   renameSync(temporaryDirectory, DATA_DIRECTORY);
 }
