@@ -6,12 +6,12 @@ import { usePermission, useProfile } from "../../hooks/useAccount";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { ActivitySummary } from "../../services/activities/list";
-import { RecordCard } from "../layout";
+import { RecordCard, type Fact } from "../layout";
 import { Badge, StatusBadge } from "../ui";
 
 interface ActivityCardProps {
   summary: ActivitySummary;
-  /** As the header of the detail screen, the card has no facts and opens nothing. */
+  /** As the header of the detail screen, the card omits the assignee and opens nothing. */
   isHeader?: boolean;
 }
 
@@ -38,16 +38,17 @@ export function ActivityCard({
       </>
     ),
   };
+  // An obligation's activities share their title, and differ by these.
+  const subjectFacts: Fact[] = [
+    { icon: "badge", text: activity.subjectName },
+    { icon: "place", text: site?.name },
+  ];
   return isHeader ? (
-    <RecordCard {...headerProps} />
+    <RecordCard {...headerProps} facts={subjectFacts} />
   ) : (
     <RecordCard
       {...headerProps}
-      facts={[
-        { icon: "badge", text: activity.subjectName },
-        { icon: "place", text: site?.name },
-        { icon: "person-outline", text: assignee?.displayName },
-      ]}
+      facts={[...subjectFacts, { icon: "person-outline", text: assignee?.displayName }]}
       onPress={() => navigation.navigate("ActivityDetail", { activityId: activity.id })}
     />
   );

@@ -29,7 +29,7 @@ export function Sheet({ title, onClose, isForm, isTall = false, footer, children
     <ModalLayer placement="flex-end" onClose={onClose} isForm={isForm}>
       <View style={[styles.sheet, { flexGrow: isTall ? 1 : 0, paddingBottom: insets.bottom }]}>
         <Row justify="space-between" style={styles.header}>
-          <Text variant="heading" role="heading" numberOfLines={3}>
+          <Text variant="heading" role="heading" numberOfLines={3} style={styles.title}>
             {title}
           </Text>
           <IconButton icon="close" label={t("common.close")} onPress={onClose} />
@@ -54,6 +54,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.card,
   },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.sm },
+  title: { paddingVertical: spacing.sm },
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   footer: { padding: spacing.lg, borderTopWidth: 1, borderColor: colors.border },
 }));
