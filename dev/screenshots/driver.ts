@@ -24,8 +24,8 @@ export interface Driver {
   openDrawerEntry: (label: string) => Promise<void>;
   signIn: (email: string) => Promise<void>;
   setAirplaneMode: (isOn: boolean) => Promise<void>;
-  /** Saves the screen, at the height that shows its scrolling content. */
-  saveScreenshot: (name: string) => Promise<void>;
+  /** Saves the screen once it is in `state`, at the height that shows its scrolling content. */
+  saveScreenshot: (name: string, state?: "loaded" | "loading") => Promise<void>;
 }
 
 export type Scene = (driver: Driver) => Promise<void>;
@@ -106,9 +106,12 @@ export function createDriver({
       await (isOn ? page.route(apiPattern, (route) => route.abort()) : page.unroute(apiPattern));
       await page.evaluate((isConnected) => preview.adapters.network.setConnected(isConnected), !isOn);
     },
-    async saveScreenshot(name) {
+    async saveScreenshot(name, state = "loaded") {
       await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.locator("[aria-busy=true]:visible").first().waitFor({ state: "detached" });
+      await page
+        .locator("[aria-busy=true]:visible")
+        .first()
+        .waitFor({ state: state === "loading" ? "attached" : "detached" });
       screenshotCount += 1;
       await captureWholeScreen(
         page,

@@ -59,6 +59,13 @@ export const coreScenes: Record<string, Scene> = {
     await saveScreenshot("completed");
   },
 
+  async "core-loading"({ t, page, signIn, openDrawerEntry, saveScreenshot }) {
+    await signIn(TEST_EMAIL_BY_ROLE.auditor);
+    await page.route(/\/audit-events/, () => undefined);
+    await openDrawerEntry(t("navigation.auditLog"));
+    await saveScreenshot("audit-log", "loading");
+  },
+
   async "core-history"({ t, signIn, openDrawerEntry, pressControl, setAirplaneMode, saveScreenshot }) {
     await signIn(TEST_EMAIL_BY_ROLE.operator);
     await saveScreenshot("operator-dashboard");
