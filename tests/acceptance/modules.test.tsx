@@ -11,6 +11,7 @@ import {
   setSwitch,
 } from "../support/app";
 import { createCompany } from "../support/company";
+import { adoptObligation, satisfyPrerequisites } from "../support/obligations";
 import { createActivity, createAsset, createProcess, switchModule } from "../support/records";
 
 let company;
@@ -106,6 +107,41 @@ it("adds workers from the certificate list", async () => {
 
   expect(await screen.findByText("Expired · 2")).toBeOnTheScreen();
   await waitForServerRecords({ activities: [{ subjectName: "First worker" }, { subjectName: "Second worker" }] });
+});
+
+describe("completing a worker's refresher course", () => {
+  beforeEach(async () => {
+    await switchModule(company, "fire_safety", true);
+    const subjects = [{ subjectName: "First worker" }];
+    const { activities } = await adoptObligation(company, "fire_warden_refresher", { subjects });
+    await satisfyPrerequisites(company, activities[0]);
+    await openAppAs(company, company.operator);
+    await openDrawerEntry("Activities");
+    await pressControl(activities[0].title);
+    await pressControl("Complete");
+  });
+
+  it("counts the certificate and the next due date from the day of the course", async () => {
+    await selectDate("Date of the course or visit", "2026-12-03");
+    await pressControl("Complete");
+
+    await waitForServerRecords({
+      activities: [
+        { status: "done", expiryDate: "2031-12-03" },
+        { status: "open", dueDate: "2031-12-03" },
+      ],
+    });
+  });
+
+  it.each([
+    ["2027-01-16", "The date cannot be in the future."],
+    ["2022-01-15", "A certificate of that date has already expired."],
+  ])("refuses a course on %s", async (issueDate, expectedMessage) => {
+    await selectDate("Date of the course or visit", issueDate);
+    await pressControl("Complete");
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
 });
 
 it("shows an auditor an obligation without edit controls", async () => {

@@ -27,15 +27,17 @@ export async function adoptObligation(company, obligationKey, fields) {
   return { process, activities: await listOpenActivities(company, process.id) };
 }
 
+/** Checks the checklist and attaches evidence as the operator, and returns the activity's new version. */
+export async function satisfyPrerequisites({ operator }, { id, version, checklistItems }) {
+  const checkedItems = checklistItems.map((item) => ({ ...item, checked: true }));
+  const activity = getSuccessBody(await operator.patch(`/activities/${id}`, { version, checklistItems: checkedItems }));
+  getSuccessBody(await operator.uploadAttachment("activity", id));
+  return activity.version;
+}
+
 /** Completes `activity` as the operator, after the checklist and evidence that it requires, and returns the next one. */
 export async function performActivity(company, activity, completionFields = {}) {
-  const { operator } = company;
-  let { version } = activity;
-  if (activity.assetCategory === null) {
-    const checklistItems = activity.checklistItems.map((item) => ({ ...item, checked: true }));
-    ({ version } = getSuccessBody(await operator.patch(`/activities/${activity.id}`, { version, checklistItems })));
-    getSuccessBody(await operator.uploadAttachment("activity", activity.id));
-  }
-  getSuccessBody(await operator.post(`/activities/${activity.id}/complete`, { version, ...completionFields }));
+  const version = activity.assetCategory === null ? await satisfyPrerequisites(company, activity) : activity.version;
+  getSuccessBody(await company.operator.post(`/activities/${activity.id}/complete`, { version, ...completionFields }));
   return (await listOpenActivities(company, activity.processId)).find(({ seriesId }) => seriesId === activity.seriesId);
 }

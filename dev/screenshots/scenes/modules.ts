@@ -90,6 +90,26 @@ export const moduleScenes: Record<string, Scene> = {
     await saveScreenshot("add-errors");
   },
 
+  async "modules-certificate-renewal"(driver) {
+    const { t, page, signIn, pressControl, enterText, saveScreenshot } = driver;
+    await signIn(TEST_EMAIL_BY_ROLE.officer);
+    await openModule(driver, "fire_safety");
+    await pressControl(t("modules.tool.certificates"));
+    await pressObligation(driver, "fire_warden_refresher");
+    await pressControl(t("modules.certificates.record"));
+    await pressControl(t("common.files.pdf"));
+    await page.getByText("document.pdf").waitFor();
+    for (const item of getObligation("fire_warden_refresher").checklist) {
+      await pressControl(item.it);
+    }
+    await saveScreenshot("ready");
+    await pressControl(t("activities.complete"));
+    await pressControl(t("activities.issueDate"));
+    await enterText("Date (YYYY-MM-DD)", "2015-01-01");
+    await pressControl(t("activities.complete"));
+    await saveScreenshot("issue-date");
+  },
+
   async "modules-auditor"(driver) {
     await driver.signIn(TEST_EMAIL_BY_ROLE.auditor);
     await driver.saveScreenshot("dashboard");

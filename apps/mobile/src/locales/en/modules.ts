@@ -168,7 +168,7 @@ export const modules = {
     record: "Record a new document",
     missingHint: "Nothing is on record yet. Completing the next activity records the date and the document.",
     declaredHint: "The date was entered at adoption. No document is on record until the first renewal.",
-    calculatedHint: "The validity is counted from the day it was recorded. Check it against the document.",
+    calculatedHint: "The expiry date is calculated from the obligation's interval. Check it against the document.",
     noMedicalDetail: "Keep only dates and certificates here: no diagnosis, test result or other medical detail.",
     ended: "This certificate is no longer tracked",
   },

@@ -171,7 +171,7 @@ export const modules: typeof english = {
     record: "Registra un nuovo documento",
     missingHint: "Non risulta ancora nulla. Il completamento della prossima attività registra la data e il documento.",
     declaredHint: "La data è stata dichiarata all'adozione. Fino al primo rinnovo non risulta alcun documento.",
-    calculatedHint: "La validità è calcolata dal giorno della registrazione. Confrontala con il documento.",
+    calculatedHint: "La scadenza è calcolata in base alla periodicità dell'adempimento. Confrontala con il documento.",
     noMedicalDetail: "Conserva qui solo date e attestati: nessuna diagnosi, referto o altro dato sanitario.",
     ended: "Questo attestato non è più monitorato",
   },

@@ -1,52 +1,30 @@
-import { calendarDateSchema, requiresExpiryDate, type CalendarDate } from "@ottempera/domain";
+import { findCertificateValidityMonths, requiresExpiryDate, type CalendarDate } from "@ottempera/domain";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
 
-import { DateField } from "../../components/fields";
-import { Button, Column, Notice, Sheet } from "../../components/ui";
+import { Button, Sheet } from "../../components/ui";
 import { showToast } from "../../hooks/toast";
 import { useCommand } from "../../hooks/useCommand";
 import { useConfirm } from "../../hooks/useConfirm";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useAdapters } from "../../hooks/useRuntime";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { completeActivity } from "../../services/activities/commands";
 import type { ActivityDetail } from "../../services/activities/detail";
-
-const expiryFormSchema = z.object({ expiryDate: calendarDateSchema });
-
-interface ExpiryFormProps {
-  consequences: string[];
-  onSubmit: (expiryDate: CalendarDate) => Promise<void>;
-}
-
-function ExpiryForm({ consequences, onSubmit }: ExpiryFormProps): ReactElement {
-  const { t } = useTranslation();
-  const form = useSchemaForm(expiryFormSchema, {});
-  return (
-    <Column gap="lg">
-      <DateField
-        control={form.control}
-        name="expiryDate"
-        label={t("activities.expiryDate")}
-        hint={t("activities.expiryHint")}
-        isRequired
-      />
-      <Notice tone="info" messages={consequences} />
-      <Button label={t("activities.complete")} onPress={form.handleSubmit(({ expiryDate }) => onSubmit(expiryDate))} />
-    </Column>
-  );
-}
+import { ExpiryDateForm, IssueDateForm } from "./CompletionForms";
 
 /** Stays enabled while completion is blocked, so that a tap can say what is missing. */
-export function CompleteButton({ detail: { activity, completionBlockers } }: { detail: ActivityDetail }): ReactElement {
+export function CompleteButton({
+  detail: { activity, process, completionBlockers },
+}: {
+  detail: ActivityDetail;
+}): ReactElement {
   const { t } = useTranslation();
   const { system } = useAdapters();
   const getErrorMessage = useErrorMessage();
   const requestConfirmation = useConfirm();
   const runComplete = useCommand(completeActivity);
-  const [isAskingExpiry, setIsAskingExpiry] = useState(false);
+  const [isAskingDate, setIsAskingDate] = useState(false);
+  const validityMonths = findCertificateValidityMonths(process, activity);
   const failedCount = activity.checklistItems.filter(({ outcome }) => outcome === "failed").length;
   const consequences = [
     t("activities.completion.final"),
@@ -68,8 +46,8 @@ export function CompleteButton({ detail: { activity, completionBlockers } }: { d
     };
     if (completionBlockers.length > 0) {
       showToast("error", completionBlockers.map(getErrorMessage).join("\n"));
-    } else if (requiresExpiryDate(activity)) {
-      setIsAskingExpiry(true);
+    } else if (requiresExpiryDate(activity) || validityMonths !== null) {
+      setIsAskingDate(true);
     } else if (await requestConfirmation(confirmation)) {
       await saveCompletion();
     }
@@ -78,9 +56,13 @@ export function CompleteButton({ detail: { activity, completionBlockers } }: { d
   return (
     <>
       <Button label={t("activities.complete")} icon="check" onPress={startCompletion} />
-      {isAskingExpiry && (
-        <Sheet title={activity.title} onClose={() => setIsAskingExpiry(false)} isForm>
-          <ExpiryForm consequences={consequences} onSubmit={saveCompletion} />
+      {isAskingDate && (
+        <Sheet title={activity.title} onClose={() => setIsAskingDate(false)} isForm>
+          {validityMonths === null ? (
+            <ExpiryDateForm consequences={consequences} onSubmit={saveCompletion} />
+          ) : (
+            <IssueDateForm validityMonths={validityMonths} consequences={consequences} onSubmit={saveCompletion} />
+          )}
         </Sheet>
       )}
     </>

@@ -184,6 +184,8 @@ describe("recurrence", () => {
     [{ recurrence: "quarterly" }, {}, "2027-04-30"],
     [{ recurrence: "yearly", dueDate: "2028-02-29" }, {}, "2029-02-28"],
     [{ recurrence: "custom", intervalMonths: 6, recurrenceAnchor: "completion_date" }, {}, "2027-07-15"],
+    [{ recurrence: "yearly", recurrenceAnchor: "completion_date" }, { expiryDate: "2027-12-20" }, "2027-12-20"],
+    [{ recurrence: "yearly", recurrenceAnchor: "completion_date" }, { expiryDate: "2028-06-30" }, "2028-01-15"],
     [
       { recurrence: "yearly", recurrenceAnchor: "document_expiry", filingLeadMonths: 6 },
       { expiryDate: "2031-08-31" },

@@ -55,7 +55,10 @@ export function calculateNextSchedule(activity: Activity, timeZone: string): Nex
     return restartSchedule(calculateFilingDeadline(activity.expiryDate, activity.filingLeadMonths));
   }
   if (activity.recurrenceAnchor === "completion_date" && activity.completedAt !== null) {
-    return restartSchedule(addCalendarMonths(getCalendarDate(activity.completedAt, timeZone), intervalMonths));
+    const { completedAt, expiryDate } = activity;
+    const latestDueDate = addCalendarMonths(getCalendarDate(completedAt, timeZone), intervalMonths);
+    // The interval is a legal maximum, so an expiry date can shorten it and never extend it.
+    return restartSchedule(expiryDate !== null && expiryDate < latestDueDate ? expiryDate : latestDueDate);
   }
   return {
     dueDate: addCalendarMonths(activity.seriesDate, intervalMonths, activity.anchorDay),

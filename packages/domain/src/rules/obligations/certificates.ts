@@ -1,5 +1,5 @@
-import type { Obligation } from "../../modules";
-import type { Activity, CalendarDate } from "../../schemas";
+import { findObligation, type Obligation } from "../../modules";
+import type { Activity, CalendarDate, Process } from "../../schemas";
 import { calculateFilingDeadline, getIntervalMonths } from "../activities";
 import { addCalendarMonths, countDaysBetween, getCalendarDate } from "../calendar";
 import { getNoticeDays } from "./notice";
@@ -18,6 +18,14 @@ export interface Certificate {
 
 export function isCertificateObligation({ subjectType, recurrenceAnchor }: Obligation): boolean {
   return subjectType === "person" || subjectType === "contractor" || recurrenceAnchor === "document_expiry";
+}
+
+/** Returns null unless `activity` renews a certificate that is valid for a number of months from its course or visit. */
+export function findCertificateValidityMonths(process: Process, activity: Activity): number | null {
+  const obligation = findObligation(process.obligationKey);
+  return obligation && isCertificateObligation(obligation) && activity.recurrenceAnchor === "completion_date"
+    ? getIntervalMonths(activity)
+    : null;
 }
 
 /** Returns the certificate of the series' latest completion, or else the one entered at adoption, or else null. */
