@@ -48,10 +48,10 @@ describe("requests", () => {
   it.each(["/health", "/activities", "/unknown"])("sends security headers for %s", async (url) => {
     expect((await sendRequest(company.server, "GET", url)).headers).toMatchObject({
       "cache-control": "no-store",
-      "content-security-policy": expect.stringContaining("default-src 'self'"),
+      "content-security-policy": "default-src 'none';base-uri 'none';form-action 'self';style-src 'unsafe-inline'",
       "strict-transport-security": "max-age=31536000; includeSubDomains",
       "x-content-type-options": "nosniff",
-      "x-frame-options": "SAMEORIGIN",
+      "x-frame-options": "DENY",
     });
   });
 
