@@ -9,10 +9,14 @@ import fontFiles from "pdfmake/build/vfs_fonts.js";
 
 export const PDF_CONTENT_TYPE = "application/pdf";
 export const PAGE_MARGIN = 40;
+// The font layout cache keeps every distinct word until the document ends, which is about 7 kB for each asset code.
+const MAX_ITEM_COUNT_FOR_LAYOUT_CACHE = 3000;
 
 export interface PdfOptions {
   title: string;
   language: Language;
+  /** The number of labels or table rows, unless the document is always short. */
+  itemCount?: number;
   isLandscape?: boolean;
 }
 
@@ -35,7 +39,7 @@ export function escapeMissingGlyphs(text: string): string {
 
 /** `drawPages` adds the pages, with the fonts `regular` and `bold`, and yields wherever other requests can run. */
 export function createPdfStream(
-  { title, language, isLandscape }: PdfOptions,
+  { title, language, itemCount = 0, isLandscape }: PdfOptions,
   drawPages: (pdf: PDFKit.PDFDocument) => AsyncIterator<void>,
 ): Readable {
   async function* generateChunks(): AsyncGenerator<Buffer | string> {
@@ -45,8 +49,7 @@ export function createPdfStream(
       margin: PAGE_MARGIN,
       autoFirstPage: false,
       lang: language,
-      // The cache keeps every distinct word until the document ends: 70 MB for 10,000 labels.
-      fontLayoutCache: false,
+      fontLayoutCache: itemCount <= MAX_ITEM_COUNT_FOR_LAYOUT_CACHE,
       info: { Title: title, Creator: "Ottempera" },
     });
     pdf.registerFont("regular", regularFontFile).registerFont("bold", boldFontFile);

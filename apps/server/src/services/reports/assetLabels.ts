@@ -61,5 +61,7 @@ export function createAssetLabels(
     }
   }
 
-  return createPdfStream({ title: site.name, language }, (pdf) => drawLabelSheets(pdf, generateLabels()));
+  return createPdfStream({ title: site.name, language, itemCount: assetCount }, (pdf) =>
+    drawLabelSheets(pdf, generateLabels()),
+  );
 }
