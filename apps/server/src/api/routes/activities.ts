@@ -7,20 +7,21 @@ import {
   idParamsSchema,
   listActivitiesSchema,
   updateActivitySchema,
+  type ListActivitiesQuery,
 } from "@ottempera/domain";
 
 import { getRecord } from "../../core/recordQueries";
 import { cancelActivity } from "../../services/activities/cancellation";
 import { completeActivity } from "../../services/activities/completion";
 import { createActivity, updateActivity } from "../../services/activities/editing";
-import { listActivities } from "../../services/activities/listing";
+import { getActivityPageJson } from "../../services/activities/listing";
 import type { ApiInstance } from "../types";
 import { runWrite } from "../write";
 
 const response = { 200: activitySchema };
 
 export function registerActivityRoutes(app: ApiInstance): void {
-  app.get(
+  app.get<{ Querystring: ListActivitiesQuery; Reply: string }>(
     "/activities",
     {
       config: { permission: "records.read" },
@@ -30,7 +31,10 @@ export function registerActivityRoutes(app: ApiInstance): void {
         response: { 200: createPageSchema(activitySchema) },
       },
     },
-    (request) => listActivities(request.readContext, request.query),
+    ({ readContext, query }, reply) => {
+      reply.type("application/json; charset=utf-8");
+      return getActivityPageJson(readContext, query);
+    },
   );
 
   app.get(

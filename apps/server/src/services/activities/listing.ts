@@ -1,4 +1,4 @@
-import type { Activity, ListActivitiesQuery, Page } from "@ottempera/domain";
+import type { ListActivitiesQuery } from "@ottempera/domain";
 import { and, eq, lte, sql } from "drizzle-orm";
 import { z } from "zod";
 
@@ -6,7 +6,7 @@ import type { ReadContext } from "../../core/context";
 import { cacheStatement } from "../../core/database";
 import { buildPage, decodeCursor } from "../../core/paging";
 import { limitPlaceholder } from "../../core/placeholders";
-import { selectRecord } from "../../core/recordTables";
+import { selectRecordJson } from "../../core/recordTables";
 import { getScopeParameters, getVisibilityCondition, hasRestrictedScope } from "../../core/scope";
 import { activities } from "../../models";
 
@@ -27,7 +27,7 @@ const getPageStatement = cacheStatement((database, isRestricted: boolean, ...fil
   // The unary plus makes the planner sort the rows of one process or site, instead of scanning all by due date.
   const hasParentFilter = filterNames.includes("processId") || filterNames.includes("siteId");
   return database
-    .select({ record: selectRecord(activities) })
+    .select({ dueDate: activities.dueDate, id: activities.id, json: selectRecordJson(activities) })
     .from(activities)
     .where(
       and(
@@ -41,12 +41,15 @@ const getPageStatement = cacheStatement((database, isRestricted: boolean, ...fil
     .prepare();
 });
 
-/** Lists the caller's activities by due date, including the old ones that the sync feed leaves out. */
-export function listActivities({ database, member }: ReadContext, query: ListActivitiesQuery): Page<Activity> {
+/**
+ * Lists the caller's activities by due date, including the old ones that the sync feed leaves out. The result is a
+ * serialized `Page<Activity>`, because parsing and serializing the records again would double the time.
+ */
+export function getActivityPageJson({ database, member }: ReadContext, query: ListActivitiesQuery): string {
   const [afterDueDate, afterId] = query.cursor ? decodeCursor(query.cursor, sortKeySchema) : [query.dueFrom ?? "", ""];
   const filterNames = FILTER_NAMES.filter((filterName) => query[filterName] !== undefined);
   const parameters = { ...query, ...getScopeParameters(member), afterDueDate, afterId, limit: query.limit + 1 };
   const rows = getPageStatement(database, hasRestrictedScope(member), ...filterNames).all(parameters);
-  const records = rows.map((row) => row.record);
-  return buildPage(records, query.limit, (activity) => [activity.dueDate, activity.id]);
+  const { items, nextCursor } = buildPage(rows, query.limit, ({ dueDate, id }) => [dueDate, id]);
+  return `{"items":[${items.map((row) => row.json).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }
