@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   "@gluestack-ui",
   "@legendapp",
   "@shopify/flash-list",
+  "uuid",
   "yaml",
   "fontkit",
   "linebreak",

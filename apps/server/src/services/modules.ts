@@ -1,9 +1,8 @@
-import { randomUUID } from "node:crypto";
-
 import { ApiError, findModule, type OrgModule } from "@ottempera/domain";
 import { and, eq } from "drizzle-orm";
 
 import type { AuditedContext, OrganizationContext } from "../core/context";
+import { generateRecordId } from "../core/recordId";
 import { listRecords } from "../core/recordQueries";
 import { insertRecord, updateRecord } from "../core/recordWrites";
 import { activities, processes } from "../models";
@@ -43,5 +42,5 @@ export function switchModule(context: AuditedContext, moduleKey: string, enabled
   };
   return orgModule
     ? updateRecord(context, "orgModules", orgModule, state)
-    : insertRecord(context, "orgModules", { id: randomUUID(), moduleKey, ...state });
+    : insertRecord(context, "orgModules", { id: generateRecordId(), moduleKey, ...state });
 }

@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import {
   buildNewProcessTemplate,
   getProcessTemplateChanges,
@@ -11,10 +9,11 @@ import {
 import { assertProcessReferences } from "./processes/references";
 import type { WriteContext } from "../core/context";
 import { getEditableRecord } from "../core/editableRecord";
+import { generateRecordId } from "../core/recordId";
 import { archiveRecord, insertRecord, updateRecord } from "../core/recordWrites";
 
 export function createProcessTemplate(context: WriteContext, request: CreateProcessTemplateRequest): ProcessTemplate {
-  const template = buildNewProcessTemplate(request, context.organization.language, randomUUID);
+  const template = buildNewProcessTemplate(request, context.organization.language, generateRecordId);
   assertProcessReferences(context, template);
   return insertRecord(context, "processTemplates", template);
 }
@@ -26,7 +25,7 @@ export function updateProcessTemplate(
   { version, ...edit }: UpdateProcessTemplateRequest,
 ): ProcessTemplate {
   const template = getEditableRecord(context, "processTemplates", templateId, version);
-  const changes = getProcessTemplateChanges(template, edit, context.organization.language, randomUUID);
+  const changes = getProcessTemplateChanges(template, edit, context.organization.language, generateRecordId);
   assertProcessReferences(context, changes);
   return updateRecord(context, "processTemplates", template, changes);
 }

@@ -1,10 +1,11 @@
 import Constants from "expo-constants";
-import { randomUUID } from "expo-crypto";
+import { getRandomValues } from "expo-crypto";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { getLocales } from "expo-localization";
 import { shareAsync } from "expo-sharing";
 import * as SplashScreen from "expo-splash-screen";
 import { Appearance, Linking } from "react-native";
+import { v7 as generateUuidV7 } from "uuid";
 
 import packageJson from "../../../package.json";
 import type { SystemAdapter } from "../system";
@@ -28,7 +29,8 @@ export const system: SystemAdapter = {
   defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL || getDevelopmentServerUrl(),
   allowsCleartextHttp: __DEV__,
   getCurrentTime: () => new Date(),
-  generateId: randomUUID,
+  // Time-ordered ids are faster to index. Hermes has no global `crypto`, so the random bytes are passed in.
+  generateId: () => generateUuidV7({ random: getRandomValues(new Uint8Array(16)) }),
   getLanguageCode: () => getLocales()[0].languageCode ?? "en",
   openSettings: () => Linking.openSettings(),
   async openUrl(url) {

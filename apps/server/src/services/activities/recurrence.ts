@@ -1,8 +1,7 @@
-import { randomUUID } from "node:crypto";
-
 import { buildNextOccurrence, type Activity } from "@ottempera/domain";
 
 import type { AuditedContext } from "../../core/context";
+import { generateRecordId } from "../../core/recordId";
 import { getLinkedRecord } from "../../core/recordQueries";
 import { insertRecord } from "../../core/recordWrites";
 
@@ -17,7 +16,7 @@ function hasArchivedParent(context: AuditedContext, { processId, siteId, assetId
 }
 
 export function createNextOccurrence(context: AuditedContext, finishedActivity: Activity): void {
-  const nextOccurrence = buildNextOccurrence(finishedActivity, randomUUID(), context.organization.timeZone);
+  const nextOccurrence = buildNextOccurrence(finishedActivity, generateRecordId(), context.organization.timeZone);
   if (nextOccurrence && !hasArchivedParent(context, finishedActivity)) {
     insertRecord(context, "activities", nextOccurrence);
   }

@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import {
   chooseApprover,
   isApprovalStep,
@@ -11,6 +9,7 @@ import {
 
 import { announceRequest } from "./notifications";
 import type { WriteContext } from "../../core/context";
+import { generateRecordId } from "../../core/recordId";
 import { listRecords } from "../../core/recordQueries";
 import { insertRecord, updateRecord } from "../../core/recordWrites";
 import { getWritableProcess } from "../processes/editing";
@@ -27,7 +26,7 @@ export function requestNextApproval(
     return null;
   }
   const request = insertRecord(context, "approvalRequests", {
-    id: randomUUID(),
+    id: generateRecordId(),
     processId: process.id,
     submissionId,
     stepId: step.id,
@@ -65,6 +64,6 @@ export function submitProcess(context: WriteContext, processId: string, version:
     { status: "pending_approval" },
     { action: "submit" },
   );
-  requestNextApproval(context, submission, randomUUID());
+  requestNextApproval(context, submission, generateRecordId());
   return submittedProcess;
 }

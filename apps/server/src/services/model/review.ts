@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import {
   addCalendarDays,
   buildUncheckedItem,
@@ -13,6 +11,7 @@ import {
 } from "@ottempera/domain";
 
 import type { AuditedContext } from "../../core/context";
+import { generateRecordId } from "../../core/recordId";
 import { listRecords } from "../../core/recordQueries";
 import { createActivity } from "../activities/editing";
 import { createProcess } from "../processes/creation";
@@ -57,7 +56,7 @@ function createReviewProcess(context: AuditedContext, owner: Member): Process {
   return createProcess(
     context,
     {
-      id: randomUUID(),
+      id: generateRecordId(),
       type: "legal_obligation",
       riskLevel: "high",
       title,
@@ -86,12 +85,12 @@ export function openModelReview(callerContext: AuditedContext): void {
   const reviewer = selectReviewer(context, process);
   const { title, checklist } = TEXT_BY_LANGUAGE[context.organization.language];
   createActivity(context, {
-    id: randomUUID(),
+    id: generateRecordId(),
     processId: (process ?? createReviewProcess(context, reviewer)).id,
     title,
     assigneeId: reviewer.id,
     dueDate: addCalendarDays(today, REVIEW_TERM_DAYS),
     requiresEvidence: true,
-    checklistItems: checklist.map((text) => buildUncheckedItem(randomUUID(), { text, mandatory: true })),
+    checklistItems: checklist.map((text) => buildUncheckedItem(generateRecordId(), { text, mandatory: true })),
   });
 }

@@ -1,6 +1,4 @@
 // The non-conformities that the server opens from field work. Their text is in the organization's language.
-import { randomUUID } from "node:crypto";
-
 import {
   buildNewNonConformity,
   findSurveySeverity,
@@ -13,6 +11,7 @@ import {
 
 import { insertNonConformity } from "./opening";
 import type { WriteContext } from "../../core/context";
+import { generateRecordId } from "../../core/recordId";
 import { getLinkedRecord, listRecords } from "../../core/recordQueries";
 import { updateRecord } from "../../core/recordWrites";
 
@@ -60,7 +59,7 @@ export function openSurveyNonConformity(context: WriteContext, survey: Survey): 
   const asset = getLinkedRecord(context, "assets", survey.assetId);
   const activity = survey.activityId === null ? null : getLinkedRecord(context, "activities", survey.activityId);
   const description = describeSurvey(survey, asset, context.organization.language);
-  const request = { id: randomUUID(), surveyId: survey.id, description, severity, openedAt: survey.takenAt };
+  const request = { id: generateRecordId(), surveyId: survey.id, description, severity, openedAt: survey.takenAt };
   insertNonConformity(context, buildNewNonConformity(context, request, { activity, asset }));
 }
 
@@ -69,7 +68,7 @@ export function openChecklistNonConformities(context: WriteContext, activity: Ac
   for (const item of activity.checklistItems.filter(({ outcome }) => outcome === "failed")) {
     const asset = activity.assetId === null ? null : getLinkedRecord(context, "assets", activity.assetId);
     const description = `${FINDING_NAMES.failed[context.organization.language]}: ${item.text}`;
-    const request = { id: randomUUID(), description, openedAt: activity.completedAt ?? undefined };
+    const request = { id: generateRecordId(), description, openedAt: activity.completedAt ?? undefined };
     insertNonConformity(context, buildNewNonConformity(context, request, { activity, asset }));
   }
 }

@@ -1,9 +1,8 @@
-import { randomUUID } from "node:crypto";
-
 import { planAdoption, type AdoptObligationRequest, type Process } from "@ottempera/domain";
 
 import { getObligationState } from "./state";
 import type { WriteContext } from "../../core/context";
+import { generateRecordId } from "../../core/recordId";
 import { getRecord } from "../../core/recordQueries";
 import { archiveRecord, insertRecord, updateRecord } from "../../core/recordWrites";
 import { assertAssignable, resolveSiteId } from "../activities/references";
@@ -17,7 +16,7 @@ export function adoptObligation(
 ): Process {
   const state = getObligationState(context, obligationKey);
   [request.ownerId, request.assigneeId].forEach((memberId) => getRecord(context, "members", memberId));
-  const { processRequest, newActivities } = planAdoption(context, state, request, randomUUID);
+  const { processRequest, newActivities } = planAdoption(context, state, request, generateRecordId);
   newActivities.forEach((activity) => assertAssignable(context, activity.assigneeId, resolveSiteId(context, activity)));
 
   if (state.exclusion) {

@@ -1,8 +1,7 @@
-import { randomUUID } from "node:crypto";
-
 import { buildBaseRecord, CORE_MODULE_KEY, type Member, type Organization } from "@ottempera/domain";
 
 import type { AuditedContext, Transaction } from "../../core/context";
+import { generateRecordId } from "../../core/recordId";
 import { insertRecord } from "../../core/recordWrites";
 import { createMember } from "../members/creation";
 import { switchModule } from "../modules";
@@ -17,16 +16,16 @@ export function createOrganization(
   transaction: Transaction,
   { adminEmail, adminName, ...fields }: NewOrganization,
 ): { organization: Organization; admin: Member } {
-  const id = randomUUID();
+  const id = generateRecordId();
   const newOrganization = { ...fields, id, whistleblowingUrl: null };
   const organization = { ...newOrganization, ...buildBaseRecord(id, id, transaction.now) };
   const context: AuditedContext = { ...transaction, organization, member: null };
 
   insertRecord(context, "organizations", newOrganization);
   switchModule(context, CORE_MODULE_KEY, true);
-  const rootUnit = insertRecord(context, "units", { id: randomUUID(), name: fields.name, parentId: null });
+  const rootUnit = insertRecord(context, "units", { id: generateRecordId(), name: fields.name, parentId: null });
   const admin = createMember(context, {
-    id: randomUUID(),
+    id: generateRecordId(),
     email: adminEmail,
     displayName: adminName,
     role: "admin",

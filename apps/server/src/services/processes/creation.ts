@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import {
   addCalendarDays,
   buildNewProcess,
@@ -13,6 +11,7 @@ import {
 import { assertProcessReferences } from "./references";
 import type { AuditedContext } from "../../core/context";
 import { generateReference } from "../../core/counters";
+import { generateRecordId } from "../../core/recordId";
 import { getRecord, getUnarchivedRecord } from "../../core/recordQueries";
 import { insertRecord } from "../../core/recordWrites";
 import { createActivity } from "../activities/editing";
@@ -22,11 +21,11 @@ function createDefaultActivities(context: AuditedContext, process: Process, temp
   for (const { dueInDays, checklistItems, ...fields } of template.activities) {
     createActivity(context, {
       ...fields,
-      id: randomUUID(),
+      id: generateRecordId(),
       processId: process.id,
       assigneeId: process.ownerId,
       dueDate: addCalendarDays(today, dueInDays),
-      checklistItems: checklistItems.map((item) => buildUncheckedItem(randomUUID(), item)),
+      checklistItems: checklistItems.map((item) => buildUncheckedItem(generateRecordId(), item)),
     });
   }
 }
@@ -39,7 +38,7 @@ export function createProcess(
 ): Process {
   const owner = getRecord(context, "members", request.ownerId);
   const template = request.templateId ? getUnarchivedRecord(context, "processTemplates", request.templateId) : null;
-  const newProcess = buildNewProcess(context, request, { owner, template }, randomUUID);
+  const newProcess = buildNewProcess(context, request, { owner, template }, generateRecordId);
   assertProcessReferences(context, newProcess);
   const reference = generateReference(context, "PR");
   const process = insertRecord(context, "processes", { ...newProcess, obligationKey, reference });

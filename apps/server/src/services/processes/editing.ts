@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import {
   assertCanWriteProcess,
   assertCurrentVersion,
@@ -12,6 +10,7 @@ import {
 
 import { assertProcessReferences } from "./references";
 import type { WriteContext } from "../../core/context";
+import { generateRecordId } from "../../core/recordId";
 import { getRecord, listRecords } from "../../core/recordQueries";
 import { updateRecord } from "../../core/recordWrites";
 
@@ -31,7 +30,7 @@ export function updateProcess(
 ): Process {
   const process = getWritableProcess(context, processId, version);
   const requests = listRecords(context, "approvalRequests", { processId });
-  const changes = getProcessChanges(context, { process, requests }, edit, randomUUID);
+  const changes = getProcessChanges(context, { process, requests }, edit, generateRecordId);
   if (changes.ownerId !== undefined) {
     assertValidOwner(getRecord(context, "members", changes.ownerId));
   }

@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import {
   getIntervalMonths,
   getRecurrenceFields,
@@ -12,6 +10,7 @@ import {
 
 import { findOccurrence, hasDueDate } from "./occurrences";
 import type { OrganizationContext } from "../../../core/context";
+import { generateRecordId } from "../../../core/recordId";
 import { getLinkedRecord } from "../../../core/recordQueries";
 import { createActivity, updateActivity } from "../../activities/editing";
 import { formatBoolean, formatInterval } from "../cells/keywords";
@@ -75,7 +74,7 @@ function getAssetId(context: RowContext, site: Site, code: string): string {
 
 function addActivity(context: RowContext, values: RowValues, process: Process, site: Site | undefined): Activity {
   return createActivity(context, {
-    id: randomUUID(),
+    id: generateRecordId(),
     processId: process.id,
     title: requireValue(values, "title"),
     dueDate: requireValue(values, "dueDate"),

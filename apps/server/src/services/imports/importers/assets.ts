@@ -1,7 +1,6 @@
-import { randomUUID } from "node:crypto";
-
 import { ASSET_CATEGORIES, getAssetCategoryName, VALUE_LABELS, type Asset } from "@ottempera/domain";
 
+import { generateRecordId } from "../../../core/recordId";
 import { getLinkedRecord } from "../../../core/recordQueries";
 import { createAsset, updateAsset } from "../../assets";
 import { getChangedText } from "../cells/text";
@@ -43,7 +42,16 @@ export const assetImporter: Importer<Asset> = {
     }
     const { condition, name, position, serialNumber } = values;
     const category = requireValue(values, "category");
-    const request = { id: randomUUID(), siteId: site.id, code, category, condition, name, position, serialNumber };
+    const request = {
+      id: generateRecordId(),
+      siteId: site.id,
+      code,
+      category,
+      condition,
+      name,
+      position,
+      serialNumber,
+    };
     return { record: createAsset(context, request) };
   },
 

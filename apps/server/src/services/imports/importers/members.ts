@@ -1,7 +1,6 @@
-import { randomUUID } from "node:crypto";
-
 import { VALUE_LABELS, type Member } from "@ottempera/domain";
 
+import { generateRecordId } from "../../../core/recordId";
 import { getRecord } from "../../../core/recordQueries";
 import { createMember, inviteMember } from "../../members/creation";
 import { updateMember } from "../../members/editing";
@@ -15,7 +14,7 @@ import { formatUnit, getOrCreateUnitId, indexUnits } from "../references/units";
 /** A person whom the file lists as inactive gets no invitation. */
 function addMember(context: RowContext, email: string, values: RowValues): Member {
   const request = {
-    id: randomUUID(),
+    id: generateRecordId(),
     email,
     displayName: values.displayName,
     role: requireValue(values, "role"),

@@ -1,9 +1,8 @@
-import { randomUUID } from "node:crypto";
-
 import type { Process } from "@ottempera/domain";
 
 import type { RecordIndex } from "./recordIndex";
 import type { OrganizationContext } from "../../../core/context";
+import { generateRecordId } from "../../../core/recordId";
 import { getUnarchivedRecord } from "../../../core/recordQueries";
 import { createProcess } from "../../processes/creation";
 import { isRecordId } from "../cells/scalars";
@@ -41,7 +40,7 @@ export function findProcess(context: RowContext, values: RowValues): Process | u
 export function createReferencedProcess(context: RowContext, values: RowValues): Process {
   const title = requireValue(values, "processId");
   const type = values.processType ?? "legal_obligation";
-  const process = createProcess(context, { id: randomUUID(), title, type, ownerId: context.member.id });
+  const process = createProcess(context, { id: generateRecordId(), title, type, ownerId: context.member.id });
   context.effects.indexEntries.push({ id: process.id, keys: [["processTitle", title]] });
   context.effects.newRecords.push({ collection: "processes", name: title });
   return process;

@@ -1,9 +1,8 @@
-import { randomUUID } from "node:crypto";
-
 import type { CreateSiteRequest, Site } from "@ottempera/domain";
 
 import type { IndexKey, RecordIndex } from "./recordIndex";
 import type { OrganizationContext } from "../../../core/context";
+import { generateRecordId } from "../../../core/recordId";
 import { getUnarchivedRecord } from "../../../core/recordQueries";
 import { createSite } from "../../sites";
 import { isRecordId } from "../cells/scalars";
@@ -57,7 +56,7 @@ export function findSite(context: RowContext, { field, name, address }: SiteRefe
 }
 
 export function createIndexedSite(context: RowContext, fields: Omit<CreateSiteRequest, "id">): Site {
-  const site = createSite(context, { ...fields, id: randomUUID() });
+  const site = createSite(context, { ...fields, id: generateRecordId() });
   context.effects.indexEntries.push({ id: site.id, keys: listSiteKeys(site) });
   return site;
 }

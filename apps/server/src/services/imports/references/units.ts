@@ -1,9 +1,8 @@
-import { randomUUID } from "node:crypto";
-
 import { getRootUnit, hasPermission } from "@ottempera/domain";
 
 import type { IndexKey, RecordIndex } from "./recordIndex";
 import type { OrganizationContext } from "../../../core/context";
+import { generateRecordId } from "../../../core/recordId";
 import { getLinkedRecord, listRecords } from "../../../core/recordQueries";
 import { createUnit } from "../../units";
 import { CellError } from "../cells/values";
@@ -52,7 +51,7 @@ function createNamedUnit(context: RowContext, path: string[]): string {
     throw new CellError("unitId", "import_too_many_units", `an import does not add units beyond ${MAX_UNIT_COUNT}`);
   }
   const parentId = path.length > 1 ? getOrCreateUnitId(context, path.slice(0, -1)) : getRootUnit(units).id;
-  const { id } = createUnit(context, { id: randomUUID(), parentId, name: String(path.at(-1)) });
+  const { id } = createUnit(context, { id: generateRecordId(), parentId, name: String(path.at(-1)) });
   context.effects.indexEntries.push({ id, keys: listUnitKeys(context, id) });
   context.effects.newRecords.push({ collection: "units", name: formatUnit(context, id) });
   return id;
