@@ -24,6 +24,8 @@ export interface FakeHttpTransport {
   setServer(app: ApiInstance): void;
   /** Removes the header from every later request, as a misconfigured proxy would. */
   stripHeader(name: string): void;
+  /** Resolves once the server has handled every request, including those that the app has aborted. */
+  waitForRequests(): Promise<void>;
 }
 
 async function injectRequest(app: ApiInstance, url: URL, config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
@@ -64,6 +66,7 @@ function waitForRelease(release: Promise<unknown>, { signal }: InternalAxiosRequ
 export function createFakeHttpTransport(initialApp: ApiInstance): FakeHttpTransport {
   const requestLines: string[] = [];
   const strippedHeaders: string[] = [];
+  const pendingResponses = new Set<Promise<AxiosResponse>>();
   let app = initialApp;
   let selectFault: FaultSelector | null = null;
 
@@ -87,7 +90,11 @@ export function createFakeHttpTransport(initialApp: ApiInstance): FakeHttpTransp
   }
 
   return {
-    adapter: sendRequest,
+    adapter(config) {
+      const response = sendRequest(config);
+      pendingResponses.add(response);
+      return response.finally(() => pendingResponses.delete(response));
+    },
     requestLines,
     setFaultSelector(nextSelector) {
       selectFault = nextSelector;
@@ -97,6 +104,9 @@ export function createFakeHttpTransport(initialApp: ApiInstance): FakeHttpTransp
     },
     stripHeader(name) {
       strippedHeaders.push(name);
+    },
+    async waitForRequests() {
+      await Promise.allSettled(pendingResponses);
     },
   };
 }

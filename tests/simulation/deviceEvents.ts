@@ -17,6 +17,8 @@ async function interruptSync({ device, variant }, callback) {
   await callback();
   releaseResponse();
   await sync;
+  // A restart ends the sync while the server is still handling its request, which would race with the next step.
+  await device.transport.waitForRequests();
   device.transport.setFaultSelector(null);
 }
 
