@@ -1,5 +1,5 @@
 // Entry point of the browser preview: the phone app with stand-ins for the device. A reload starts from a new device.
-// `?server=` sets the API address, `?language=` the device language and `?fontScale=` the system's text size.
+// `?server=` sets the API address; `?language=`, `?fontScale=` and `?now=` set the device's language, text size and clock.
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 
@@ -13,12 +13,14 @@ import { createFakeCamera } from "../fakes/device/camera";
 import { FakeDatePicker } from "../fakes/device/DatePicker";
 
 const parameters = new URLSearchParams(location.search);
+const startTime = parameters.get("now");
+const clockOffsetMs = startTime === null ? 0 : Date.parse(startTime) - Date.now();
 
 const adapters = {
   ...createFakeAdapters("xhr", {
     serverUrl: parameters.get("server") ?? "http://localhost:3000",
     languageCode: parameters.get("language") ?? navigator.language.slice(0, 2),
-    getCurrentTime: () => new Date(),
+    getCurrentTime: () => new Date(Date.now() + clockOffsetMs),
     generateId: () => crypto.randomUUID(),
   }),
   camera: createFakeCamera(),

@@ -13,6 +13,8 @@ import { seedDemoData } from "../demo/seed";
 import { createInMemoryApi } from "../fakes/inMemoryApi";
 
 const WORKER_COUNT = 2;
+// The demo data depends on the date, so a fixed one gives every run the same screens.
+const SCENE_TIME = "2027-03-18T09:00:00Z";
 
 const { values: options, positionals: scenePrefixes } = parseArgs({
   allowPositionals: true,
@@ -70,7 +72,7 @@ async function runScenes(environment: SceneEnvironment): Promise<void> {
   }
 }
 
-const demoApi = await createInMemoryApi({ now: new Date() });
+const demoApi = await createInMemoryApi({ now: SCENE_TIME });
 await seedDemoData(demoApi);
 const browser = await chromium.launch({ executablePath: findChromiumPath() });
 const previewServer = options["preview-url"]

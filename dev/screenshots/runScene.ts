@@ -27,8 +27,8 @@ export interface SceneRun {
   scene: Scene;
 }
 
-async function startDemoCopy({ database, fileStorage }: InMemoryApi): Promise<InMemoryApi> {
-  const server = await createInMemoryApi({ now: new Date(), databaseSource: database.$client.serialize() });
+async function startDemoCopy({ database, fileStorage, clock }: InMemoryApi): Promise<InMemoryApi> {
+  const server = await createInMemoryApi({ now: clock.getCurrentTime(), databaseSource: database.$client.serialize() });
   fileStorage.contentByKey.forEach((content, storageKey) => server.fileStorage.contentByKey.set(storageKey, content));
   allowPreviewOrigins(server.app);
   await server.app.listen({ host: "127.0.0.1", port: 0 });
@@ -60,9 +60,13 @@ export async function runScene(
   rmSync(failurePath, { force: true });
 
   try {
-    await page.goto(`${previewUrl}/?language=${language}&fontScale=${fontScale}&server=${server.app.listeningOrigin}`, {
-      timeout: PAGE_LOAD_TIMEOUT_MS,
+    const parameters = new URLSearchParams({
+      server: server.app.listeningOrigin,
+      language,
+      fontScale: String(fontScale),
+      now: server.clock.getCurrentTime().toISOString(),
     });
+    await page.goto(`${previewUrl}/?${parameters}`, { timeout: PAGE_LOAD_TIMEOUT_MS });
     const routeNames = await page.evaluate(() => preview.routeNames);
     await scene(
       createDriver({ page, server, language, outputDirectory, fileNamePrefix: sceneName, capturedRouteNames }),
