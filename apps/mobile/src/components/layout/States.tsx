@@ -9,6 +9,8 @@ import { createStyles, MAX_CONTENT_WIDTH, radius, spacing } from "../../theme";
 import { StateIllustration, type IllustratedState } from "../illustrations/StateIllustration";
 import { Button, Card, Column, Text } from "../ui";
 
+const MAX_ACTION_WIDTH = 320;
+
 export interface EmptyStateProps {
   title: string;
   message?: string;
@@ -34,7 +36,11 @@ export function EmptyState({
           {message}
         </Text>
       )}
-      {action && <Button {...action} variant={illustration === "create" ? "primary" : "secondary"} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} variant={illustration === "create" ? "primary" : "secondary"} />
+        </View>
+      )}
     </Column>
   );
 }
@@ -85,6 +91,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
 
 const useStyles = createStyles((colors) => ({
   emptyState: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.xxxl },
+  action: { width: "100%", maxWidth: MAX_ACTION_WIDTH, marginTop: spacing.xs },
   skeleton: { alignSelf: "center", width: "100%", maxWidth: MAX_CONTENT_WIDTH, padding: spacing.lg },
   line: { height: spacing.md, borderRadius: radius.badge, backgroundColor: colors.inset },
 }));
