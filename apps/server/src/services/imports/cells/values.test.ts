@@ -20,6 +20,8 @@ it.each([
   ["active", "SÌ", true],
   ["code", "12E3", "12E3"],
   ["category", "ESTINTORE.", "fire_extinguisher"],
+  ["category", "Idrante", "fire_hydrant"],
+  ["category", "NASPO", "fire_hydrant"],
 ])("reads %s %j as %j", (field, text, expectedValue) => {
   expect(parseRow(new Map([[field, text]]))).toEqual({ values: { [field]: expectedValue }, errors: [] });
 });
