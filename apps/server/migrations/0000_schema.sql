@@ -30,6 +30,7 @@ CREATE TABLE `activities` (
 	`received_at` text,
 	`is_late` integer NOT NULL,
 	`expiry_date` text,
+	`previous_certificate` text,
 	`cancellation_reason` text,
 	`checklist_items` text NOT NULL,
 	FOREIGN KEY (`process_id`) REFERENCES `processes`(`id`) ON UPDATE no action ON DELETE no action,

@@ -1,4 +1,4 @@
-import type { ActivityStatus, ChecklistItem, Recurrence, RecurrenceAnchor } from "@ottempera/domain";
+import type { ActivityStatus, Certificate, ChecklistItem, Recurrence, RecurrenceAnchor } from "@ottempera/domain";
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import { assets } from "./assets";
@@ -39,6 +39,7 @@ export const activities = sqliteTable(
     receivedAt: text(),
     isLate: integer({ mode: "boolean" }).notNull(),
     expiryDate: text(),
+    previousCertificate: text({ mode: "json" }).$type<Certificate>(),
     cancellationReason: text(),
     checklistItems: text({ mode: "json" }).$type<ChecklistItem[]>().notNull(),
   },

@@ -26,7 +26,7 @@ import {
   type FormatContext,
 } from "./valueFormatters";
 import type { LocalizedText } from "../modules/schemas";
-import type { EntityType } from "../schemas";
+import type { Certificate, EntityType } from "../schemas";
 
 export interface FieldDefinition extends LocalizedText {
   /** Receives a value that is not null; for an array, each of its items. */
@@ -149,6 +149,11 @@ const RECORD_FIELDS: Record<string, FieldDefinition> = {
   ownerType: { en: "Attached to", it: "Allegato a", formatValue: formatOwnerType },
   parentId: { en: "Parent unit", it: "Unità superiore", formatValue: createReferenceFormatter("units") },
   position: { en: "Position", it: "Posizione", formatValue: String },
+  previousCertificate: {
+    en: "Previous document expires",
+    it: "Scadenza del documento precedente",
+    formatValue: ({ expiryDate }: Certificate, context: FormatContext) => formatDate(expiryDate, context),
+  },
   processId: { en: "Process", it: "Processo", formatValue: createReferenceFormatter("processes") },
   protocol: { en: "Decision protocol", it: "Protocollo decisionale", formatValue: String },
   reason: { en: "Reason", it: "Motivo", formatValue: String },

@@ -1,5 +1,6 @@
-// Arithmetic on calendar dates. Each function parses and formats in local time, so the host's time zone cancels out.
-import { addDays, addMonths, differenceInCalendarDays, formatISO, getDaysInMonth, parseISO, setDate } from "date-fns";
+// Arithmetic on calendar dates. Each function parses and formats in one time zone, so the host's time zone cancels out.
+import { addDays, addMonths, formatISO, getDaysInMonth, parseISO, setDate } from "date-fns";
+import { millisecondsInDay } from "date-fns/constants";
 import { fromZonedTime, toZonedTime } from "date-fns-tz";
 
 import type { CalendarDate, Timestamp } from "../schemas";
@@ -50,5 +51,6 @@ export function addCalendarMonths(
 
 /** The result is negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  // `Date.parse` reads a date without a time as UTC, where every day has the same length.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }

@@ -44,6 +44,13 @@ const checklistSchema = z
   .max(MAX_CHECKLIST_ITEMS)
   .refine((items) => hasUniqueValues(items.map((item) => item.id)), { error: "item ids must be unique" });
 
+const certificateSchema = z.object({
+  /** The completion that obtained it and holds its documents; null when its date was entered at adoption. */
+  completion: z.object({ activityId: idSchema, date: calendarDateSchema }).nullable(),
+  expiryDate: calendarDateSchema,
+});
+export type Certificate = z.infer<typeof certificateSchema>;
+
 const editableFieldsSchema = z.object({
   title: titleSchema,
   assigneeId: idSchema,
@@ -84,8 +91,10 @@ export const activitySchema = baseRecordSchema.extend({
   receivedAt: timestampSchema.nullable(),
   /** Fixed at completion, so a later change of the organization's time zone does not alter the record. */
   isLate: z.boolean(),
-  /** Expiry of the document obtained by completing this occurrence; until then, of the one held at adoption. */
+  /** Expiry of the document obtained by completing this occurrence. */
   expiryDate: calendarDateSchema.nullable(),
+  /** The certificate that this occurrence renews. It is copied here because its completion can be too old to be cached. */
+  previousCertificate: certificateSchema.nullable(),
   cancellationReason: z.string().nullable(),
 });
 export type Activity = z.infer<typeof activitySchema>;

@@ -7,13 +7,16 @@ import { EmptyState, Page, QueryView, RecordCard } from "../../components/layout
 import { Button, DetailRow, Notice, Section, Text } from "../../components/ui";
 import { useProfile } from "../../hooks/useAccount";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
-import { useCertificates, type CertificateQuery } from "../../hooks/useCertificates";
 import { useFormatter, useLanguage } from "../../hooks/useFormatter";
-import { useServerQuery } from "../../hooks/useQueries";
+import { useCacheQuery, useServerQuery } from "../../hooks/useQueries";
 import { getAttachmentUri } from "../../services/attachments";
-import { fetchCertificateDocuments, type CertificateSummary } from "../../services/certificates/series";
+import {
+  fetchCertificateDocuments,
+  listCertificates,
+  type CertificateSummary,
+} from "../../services/certificates/series";
 import type { ScreenProps } from "../routeTypes";
-import { CertificateBadge, HistoryErrorNotice } from "./CertificateStatus";
+import { CertificateBadge } from "./CertificateBadge";
 
 function DocumentSection({ activityId }: { activityId: string }): ReactElement {
   const { t } = useTranslation();
@@ -43,13 +46,7 @@ function DocumentSection({ activityId }: { activityId: string }): ReactElement {
   );
 }
 
-function CertificateDetailView({
-  summary,
-  query,
-}: {
-  summary: CertificateSummary;
-  query: CertificateQuery;
-}): ReactElement {
+function CertificateDetailView({ summary }: { summary: CertificateSummary }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useAppNavigation();
@@ -70,7 +67,6 @@ function CertificateDetailView({
         title={obligation.title[language]}
         badges={<CertificateBadge status={status} />}
       />
-      <HistoryErrorNotice query={query} />
       {status === "missing" && <Notice tone="warning" messages={[t("modules.certificates.missingHint")]} />}
       {certificate?.completion === null && <Notice tone="info" messages={[t("modules.certificates.declaredHint")]} />}
       <Section title={t("activities.details")}>
@@ -116,15 +112,12 @@ function CertificateDetailView({
 
 export function CertificateDetailScreen({ route }: ScreenProps<"CertificateDetail">): ReactElement {
   const { t } = useTranslation();
-  const query = useCertificates({ seriesId: route.params.seriesId });
+  const filter = { seriesId: route.params.seriesId };
+  const query = useCacheQuery(["listCertificates", filter], (context) => listCertificates(context, filter));
   return (
     <QueryView query={query}>
       {([summary]) =>
-        summary ? (
-          <CertificateDetailView summary={summary} query={query} />
-        ) : (
-          <EmptyState title={t("modules.certificates.ended")} />
-        )
+        summary ? <CertificateDetailView summary={summary} /> : <EmptyState title={t("modules.certificates.ended")} />
       }
     </QueryView>
   );

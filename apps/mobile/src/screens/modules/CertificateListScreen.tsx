@@ -7,17 +7,17 @@ import { ListPage } from "../../components/layout";
 import { Card, Chip, ChipRow, Column, Icon, ProgressBar, Row, Text, Touchable } from "../../components/ui";
 import { usePermission } from "../../hooks/useAccount";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
-import { useCertificates } from "../../hooks/useCertificates";
 import { useFilter } from "../../hooks/useFilter";
 import { useFormatter, useLanguage } from "../../hooks/useFormatter";
+import { useCacheQuery } from "../../hooks/useQueries";
 import {
   groupCertificates,
   type CertificateGroup,
   type CertificateListFilter,
 } from "../../services/certificates/grouping";
-import type { CertificateSummary } from "../../services/certificates/series";
+import { listCertificates, type CertificateSummary } from "../../services/certificates/series";
 import type { ScreenProps } from "../routeTypes";
-import { CertificateBadge, HistoryErrorNotice } from "./CertificateStatus";
+import { CertificateBadge } from "./CertificateBadge";
 import { ModuleGuard } from "./ModuleGuard";
 
 function CertificateRow({
@@ -81,7 +81,8 @@ function CertificateList({ manifest }: { manifest: ModuleManifest }): ReactEleme
   const canAdd = usePermission("processes.write");
   const [isChoosingObligation, setIsChoosingObligation] = useState(false);
   const { filter, updateFilter, listProps } = useFilter<CertificateListFilter>(undefined);
-  const query = useCertificates({ moduleKey: manifest.key });
+  const moduleFilter = { moduleKey: manifest.key };
+  const query = useCacheQuery(["listCertificates", moduleFilter], (context) => listCertificates(context, moduleFilter));
   const groups = useMemo(() => query.data && groupCertificates(query.data, filter), [query.data, filter]);
   const summaries = query.data ?? [];
   const statusCounts = CERTIFICATE_STATUSES.map((status) => ({
@@ -108,12 +109,7 @@ function CertificateList({ manifest }: { manifest: ModuleManifest }): ReactEleme
             ))}
           </ChipRow>
         }
-        header={
-          <Column gap="sm">
-            <HistoryErrorNotice query={query} />
-            {summaries.length > 0 && <ValidityCard summaries={summaries} />}
-          </Column>
-        }
+        header={summaries.length > 0 ? <ValidityCard summaries={summaries} /> : undefined}
         addAction={canAdd && { label: t("modules.certificates.add"), onPress: () => setIsChoosingObligation(true) }}
         emptyState={{ title: t("modules.certificates.empty"), message: t("modules.certificates.emptyHint") }}
       />

@@ -1,18 +1,13 @@
 import { beforeEach, describe, expect, it } from "vitest";
 
 import { groupCertificates } from "./grouping";
-import {
-  fetchCertificateDocuments,
-  fetchPastOccurrences,
-  listCertificateSeries,
-  listProcessIdsNeedingHistory,
-  summarizeCertificates,
-} from "./series";
+import { fetchCertificateDocuments, listCertificates } from "./series";
 import { getSuccessBody } from "../../../../../tests/support/apiClient";
 import { createCompany } from "../../../../../tests/support/company";
 import { createDevice } from "../../../../../tests/support/device";
-import { adoptObligation, performActivity } from "../../../../../tests/support/obligations";
+import { adoptObligation, performActivity, satisfyPrerequisites } from "../../../../../tests/support/obligations";
 import { createSite, switchModule } from "../../../../../tests/support/records";
+import { completeActivity } from "../activities/commands";
 
 let company;
 
@@ -25,19 +20,16 @@ async function adoptTraining(fields, subjectName = "Test worker", obligationKey 
   return (await adoptObligation(company, obligationKey, { subjects: [{ subjectName }], ...fields })).activities[0];
 }
 
-async function listCertificates({ includesHistory = true } = {}) {
+async function listCachedCertificates() {
   const device = await createDevice(company, company.officer);
-  const seriesList = await device.runQuery(listCertificateSeries, {});
-  const history = includesHistory
-    ? await device.runQuery(fetchPastOccurrences, listProcessIdsNeedingHistory(seriesList))
-    : undefined;
-  return device.runQuery(summarizeCertificates, seriesList, history);
+  device.setAirplaneMode(true);
+  return device.runQuery(listCertificates, {});
 }
 
 it("reports a subject with nothing on record as missing, however distant its deadline", async () => {
   await adoptTraining({ date: "2030-01-01" });
 
-  expect(await listCertificates()).toMatchObject([{ status: "missing", certificate: null }]);
+  expect(await listCachedCertificates()).toMatchObject([{ status: "missing", certificate: null }]);
 });
 
 it.each([
@@ -48,7 +40,7 @@ it.each([
 ])("reports a five-year certificate of %s as %s", async (date, status) => {
   await adoptTraining({ dateType: "last_completion", date });
 
-  expect(await listCertificates()).toMatchObject([{ status }]);
+  expect(await listCachedCertificates()).toMatchObject([{ status }]);
 });
 
 it("keeps a certificate expired when its renewal is cancelled", async () => {
@@ -56,7 +48,7 @@ it("keeps a certificate expired when its renewal is cancelled", async () => {
 
   getSuccessBody(await company.officer.post(`/activities/${renewal.id}/cancel`, { version: 1, reason: "On leave" }));
 
-  expect(await listCertificates()).toMatchObject([{ status: "expired", renewal: { dueDate: "2031-06-01" } }]);
+  expect(await listCachedCertificates()).toMatchObject([{ status: "expired", renewal: { dueDate: "2031-06-01" } }]);
 });
 
 it("omits a subject whose series has ended", async () => {
@@ -64,13 +56,25 @@ it("omits a subject whose series has ended", async () => {
 
   await company.officer.post(`/activities/${renewal.id}/cancel`, { version: 1, reason: "Left", endSeries: true });
 
-  expect(await listCertificates()).toEqual([]);
+  expect(await listCachedCertificates()).toEqual([]);
 });
 
 it("replaces a declared certificate with that of a completion", async () => {
   await performActivity(company, await adoptTraining({ dateType: "last_completion", date: "2022-01-10" }));
 
-  expect(await listCertificates()).toMatchObject([{ status: "valid", certificate: { expiryDate: "2032-01-15" } }]);
+  expect(await listCachedCertificates()).toMatchObject([
+    { status: "valid", certificate: { expiryDate: "2032-01-15" } },
+  ]);
+});
+
+it("shows the certificate of a completion that is not sent yet", async () => {
+  const renewal = await adoptTraining({ dateType: "last_completion", date: "2022-01-10" });
+  await satisfyPrerequisites(company, renewal);
+  const device = await createDevice(company, company.officer);
+
+  await device.runCommand(completeActivity, renewal.id, "2031-12-03");
+
+  expect(await device.runQuery(listCertificates, {})).toMatchObject([{ certificate: { expiryDate: "2031-12-03" } }]);
 });
 
 it("keeps a permit in force between its filing deadline and its expiry", async () => {
@@ -79,7 +83,7 @@ it("keeps a permit in force between its filing deadline and its expiry", async (
 
   await adoptObligation(company, "aua_renewal", { subjects, dateType: "document_expiry", date: "2027-06-30" });
 
-  expect(await listCertificates()).toMatchObject([
+  expect(await listCachedCertificates()).toMatchObject([
     {
       subjectName: "North plant",
       status: "expiring",
@@ -94,7 +98,7 @@ it("groups certificates by subject, most urgent first", async () => {
   await adoptTraining({ dateType: "last_completion", date: "2026-01-01" }, "Bruno");
   await adoptTraining({ dateType: "last_completion", date: "2020-01-01" }, "Bruno", "first_aid_refresher");
 
-  expect(groupCertificates(await listCertificates(), {})).toMatchObject([
+  expect(groupCertificates(await listCachedCertificates(), {})).toMatchObject([
     { subjectName: "Bruno", certificates: [{ status: "expired" }, { status: "valid" }] },
     { subjectName: "Anna", certificates: [{ status: "valid" }] },
   ]);
@@ -109,14 +113,10 @@ describe("a completion older than the cache", () => {
     company.server.clock.setTime("2029-06-01T09:00:00Z");
   });
 
-  it("has its dates read from the server", async () => {
-    expect(await listCertificates()).toMatchObject([
+  it("has its dates available offline", async () => {
+    expect(await listCachedCertificates()).toMatchObject([
       { status: "valid", certificate: { completion: { date: "2027-01-15" }, expiryDate: "2032-01-15" } },
     ]);
-  });
-
-  it("is unknown until the history is loaded", async () => {
-    expect(await listCertificates({ includesHistory: false })).toMatchObject([{ status: "unknown" }]);
   });
 
   it("has its documents read from the server", async () => {

@@ -11,61 +11,42 @@ import {
   type Certificate,
   type CertificateStatus,
   type Obligation,
-  type Page,
 } from "@ottempera/domain";
-import { and, eq, inArray, sql } from "drizzle-orm";
+import { and, eq, inArray, isNull, sql } from "drizzle-orm";
 
 import { matchOptional } from "../../database/conditions";
 import { activities, processes, sites } from "../../database/schema";
-import type { Profile } from "../../stores/accountStore";
 import { fetchAttachments, listAttachments } from "../attachments";
 import type { QueryContext, ServerContext } from "../context";
 import { findRecord } from "../records";
 
-const HISTORY_PAGE_SIZE = 200;
 const CERTIFICATE_OBLIGATION_KEYS = OBLIGATIONS.filter(isCertificateObligation).map(({ key }) => key);
 
-export interface CertificateFilter {
+interface CertificateFilter {
   moduleKey?: string;
   seriesId?: string;
 }
 
-interface CertificateSeries {
+export interface CertificateSummary {
   obligation: Obligation;
   /** The worker, the contractor or the site of a permit. */
   subjectName: string;
   /** The series' current occurrence. */
   renewal: Activity;
-  cachedOccurrences: Activity[];
-}
-
-export interface CertificateSummary extends Omit<CertificateSeries, "cachedOccurrences"> {
   certificate: Certificate | null;
   status: CertificateStatus;
 }
 
-function groupBySeries(occurrences: Activity[]): Map<string, Activity[]> {
-  const occurrencesBySeriesId = new Map<string, Activity[]>();
-  for (const occurrence of occurrences) {
-    occurrencesBySeriesId.set(occurrence.seriesId, [
-      ...(occurrencesBySeriesId.get(occurrence.seriesId) ?? []),
-      occurrence,
-    ]);
-  }
-  return occurrencesBySeriesId;
-}
-
 /** A series that has ended, such as that of a worker who left, is not listed. */
-export async function listCertificateSeries(
-  { database }: QueryContext,
+export async function listCertificates(
+  { database, organization, today }: QueryContext,
   filter: CertificateFilter,
-): Promise<CertificateSeries[]> {
+): Promise<CertificateSummary[]> {
   const rows = await database
     .select({
-      activity: activities.record,
+      renewal: activities.record,
       obligationKey: processes.obligationKey,
       siteName: sql<string | null>`${sites.record} ->> 'name'`,
-      isCurrent: sql<number>`${activities.isCurrent} and ${processes.archivedAt} is null`,
     })
     .from(processes)
     .innerJoin(activities, eq(activities.processId, processes.id))
@@ -73,67 +54,20 @@ export async function listCertificateSeries(
     .where(
       and(
         inArray(processes.obligationKey, CERTIFICATE_OBLIGATION_KEYS),
+        isNull(processes.archivedAt),
+        eq(activities.isCurrent, true),
         matchOptional(processes.moduleKey, filter.moduleKey),
         matchOptional(activities.seriesId, filter.seriesId),
       ),
     );
-  const occurrencesBySeriesId = groupBySeries(rows.map(({ activity }) => activity));
-  return rows.flatMap(({ activity, obligationKey, siteName, isCurrent }) => {
+  return rows.flatMap(({ renewal, obligationKey, siteName }) => {
     const obligation = findObligation(obligationKey);
-    if (!isCurrent || !obligation || !isObligationOccurrence(obligation, activity)) {
+    if (!obligation || !isObligationOccurrence(obligation, renewal)) {
       return [];
     }
-    return {
-      obligation,
-      subjectName: activity.subjectName ?? siteName ?? activity.title,
-      renewal: activity,
-      cachedOccurrences: occurrencesBySeriesId.get(activity.seriesId) ?? [],
-    };
-  });
-}
-
-/** The cache drops a series' oldest occurrences, so it is conclusive when it has a completion or the first one. */
-function isCacheConclusive({ cachedOccurrences }: CertificateSeries): boolean {
-  return cachedOccurrences.some(({ id, seriesId, status }) => status === "done" || id === seriesId);
-}
-
-export function listProcessIdsNeedingHistory(seriesList: CertificateSeries[]): string[] {
-  return [
-    ...new Set(seriesList.filter((series) => !isCacheConclusive(series)).map(({ renewal }) => renewal.processId)),
-  ].sort();
-}
-
-export async function fetchPastOccurrences({ api, today }: ServerContext, processIds: string[]): Promise<Activity[]> {
-  const occurrences: Activity[] = [];
-  for (const processId of processIds) {
-    let cursor: string | undefined;
-    do {
-      const query = { processId, dueTo: today, limit: HISTORY_PAGE_SIZE, cursor };
-      const page: Page<Activity> = await api.sendRequest({ method: "GET", path: "/activities", query });
-      occurrences.push(...page.items);
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor !== undefined);
-  }
-  return occurrences;
-}
-
-/** `pastOccurrences` is the result of `fetchPastOccurrences`. Without it, a series that needs it is `unknown`. */
-export function summarizeCertificates(
-  { organization, today }: Profile,
-  seriesList: CertificateSeries[],
-  pastOccurrences: Activity[] | undefined,
-): CertificateSummary[] {
-  const pastOccurrencesBySeriesId = groupBySeries(pastOccurrences ?? []);
-  return seriesList.map((series) => {
-    const { cachedOccurrences, ...fields } = series;
-    const occurrences = isCacheConclusive(series)
-      ? cachedOccurrences
-      : pastOccurrencesBySeriesId.get(series.renewal.seriesId);
-    if (occurrences === undefined) {
-      return { ...fields, certificate: null, status: "unknown" };
-    }
-    const certificate = findLatestCertificate(occurrences, organization.timeZone);
-    return { ...fields, certificate, status: getCertificateStatus(certificate, series.renewal, today) };
+    const certificate = findLatestCertificate(renewal, organization.timeZone);
+    const subjectName = renewal.subjectName ?? siteName ?? renewal.title;
+    return { obligation, subjectName, renewal, certificate, status: getCertificateStatus(certificate, renewal, today) };
   });
 }
 

@@ -1,4 +1,10 @@
-import { buildNextOccurrence, type Activity } from "@ottempera/domain";
+import {
+  buildNextOccurrence,
+  findLatestCertificate,
+  isCertificateProcess,
+  type Activity,
+  type Process,
+} from "@ottempera/domain";
 
 import type { AuditedContext } from "../../core/context";
 import { generateRecordId } from "../../core/recordId";
@@ -6,9 +12,9 @@ import { getLinkedRecord } from "../../core/recordQueries";
 import { insertRecord } from "../../core/recordWrites";
 
 /** A series ends with its process, site or asset. */
-function hasArchivedParent(context: AuditedContext, { processId, siteId, assetId }: Activity): boolean {
+function hasArchivedParent(context: AuditedContext, process: Process, { siteId, assetId }: Activity): boolean {
   const parents = [
-    getLinkedRecord(context, "processes", processId),
+    process,
     siteId === null ? null : getLinkedRecord(context, "sites", siteId),
     assetId === null ? null : getLinkedRecord(context, "assets", assetId),
   ];
@@ -16,8 +22,13 @@ function hasArchivedParent(context: AuditedContext, { processId, siteId, assetId
 }
 
 export function createNextOccurrence(context: AuditedContext, finishedActivity: Activity): void {
-  const nextOccurrence = buildNextOccurrence(finishedActivity, generateRecordId(), context.organization.timeZone);
-  if (nextOccurrence && !hasArchivedParent(context, finishedActivity)) {
-    insertRecord(context, "activities", nextOccurrence);
+  const { timeZone } = context.organization;
+  const process = getLinkedRecord(context, "processes", finishedActivity.processId);
+  const nextOccurrence = buildNextOccurrence(finishedActivity, generateRecordId(), timeZone);
+  if (nextOccurrence && !hasArchivedParent(context, process, finishedActivity)) {
+    const previousCertificate = isCertificateProcess(process)
+      ? findLatestCertificate(finishedActivity, timeZone)
+      : null;
+    insertRecord(context, "activities", { ...nextOccurrence, previousCertificate });
   }
 }

@@ -34,6 +34,7 @@ export function buildNewActivity(request: CreateActivityRequest): NewRecord<Acti
     receivedAt: null,
     isLate: false,
     expiryDate: null,
+    previousCertificate: null,
     cancellationReason: null,
   };
 }

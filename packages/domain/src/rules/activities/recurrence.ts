@@ -26,7 +26,7 @@ export function normalizeIntervalMonths({ recurrence, intervalMonths }: Recurren
 }
 
 export function calculateFilingDeadline(expiryDate: CalendarDate, filingLeadMonths: number | null): CalendarDate {
-  return addCalendarMonths(expiryDate, -(filingLeadMonths ?? 0));
+  return filingLeadMonths === null ? expiryDate : addCalendarMonths(expiryDate, -filingLeadMonths);
 }
 
 interface NextSchedule {

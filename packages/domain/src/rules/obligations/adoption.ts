@@ -2,7 +2,7 @@ import type { Obligation } from "../../modules";
 import {
   type Activity,
   type AdoptObligationRequest,
-  type CalendarDate,
+  type Certificate,
   type CreateProcessRequest,
   type Organization,
   type Process,
@@ -35,12 +35,13 @@ interface AdoptionPlan {
   newActivities: NewRecord<Activity>[];
 }
 
-/** Returns the expiry of the certificate held at adoption. The first occurrence stores it until completion replaces it. */
-function findDeclaredExpiryDate(obligation: Obligation, timing: AdoptionTiming): CalendarDate | null {
+/** Returns the certificate that the subjects hold at adoption. */
+function findDeclaredCertificate(obligation: Obligation, timing: AdoptionTiming): Certificate | null {
   if (!isCertificateObligation(obligation) || timing.dateType === "first_due") {
     return null;
   }
-  return timing.dateType === "document_expiry" ? timing.date : calculateFirstDueDate(obligation, timing);
+  const expiryDate = timing.dateType === "document_expiry" ? timing.date : calculateFirstDueDate(obligation, timing);
+  return { completion: null, expiryDate };
 }
 
 /** Validates `request` and returns the records that it adds. */
@@ -55,7 +56,7 @@ export function planAdoption(
   request.subjects.forEach((subject) => assertValidSubject(obligation, subject));
 
   const schedule = calculateFirstSchedule(obligation, request);
-  const expiryDate = findDeclaredExpiryDate(obligation, request);
+  const previousCertificate = findDeclaredCertificate(obligation, request);
   const sharedFields = {
     ...getRecurrenceFields(getAdoptedIntervalMonths(obligation, request.variantIndex)),
     processId: process?.id ?? request.id,
@@ -88,7 +89,7 @@ export function planAdoption(
     newActivities: newSubjects.map((subject) => ({
       ...buildNewActivity({ ...sharedFields, ...subject }),
       ...schedule,
-      expiryDate,
+      previousCertificate,
     })),
   };
 }

@@ -1,45 +1,39 @@
 import { findObligation, type Obligation } from "../../modules";
-import type { Activity, CalendarDate, Process } from "../../schemas";
+import type { Activity, CalendarDate, Certificate, Process } from "../../schemas";
 import { calculateFilingDeadline, getIntervalMonths } from "../activities";
 import { addCalendarMonths, countDaysBetween, getCalendarDate } from "../calendar";
 import { getNoticeDays } from "./notice";
 
 const CERTIFICATE_NOTICE_DAYS = 30;
 
-/** Most urgent first. `unknown` means that the series' history could not be read. */
-export const CERTIFICATE_STATUSES = ["expired", "missing", "expiring", "unknown", "valid"] as const;
+/** Most urgent first. */
+export const CERTIFICATE_STATUSES = ["expired", "missing", "expiring", "valid"] as const;
 export type CertificateStatus = (typeof CERTIFICATE_STATUSES)[number];
-
-export interface Certificate {
-  /** The completion that obtained it and holds its documents; null when its date was entered at adoption. */
-  completion: { activityId: string; date: CalendarDate } | null;
-  expiryDate: CalendarDate;
-}
 
 export function isCertificateObligation({ subjectType, recurrenceAnchor }: Obligation): boolean {
   return subjectType === "person" || subjectType === "contractor" || recurrenceAnchor === "document_expiry";
 }
 
+export function isCertificateProcess({ obligationKey }: Process): boolean {
+  const obligation = findObligation(obligationKey);
+  return obligation !== undefined && isCertificateObligation(obligation);
+}
+
 /** Returns null unless `activity` renews a certificate that is valid for a number of months from its course or visit. */
 export function findCertificateValidityMonths(process: Process, activity: Activity): number | null {
-  const obligation = findObligation(process.obligationKey);
-  return obligation && isCertificateObligation(obligation) && activity.recurrenceAnchor === "completion_date"
+  return isCertificateProcess(process) && activity.recurrenceAnchor === "completion_date"
     ? getIntervalMonths(activity)
     : null;
 }
 
-/** Returns the certificate of the series' latest completion, or else the one entered at adoption, or else null. */
-export function findLatestCertificate(occurrences: Activity[], timeZone: string): Certificate | null {
-  const [latest] = [...occurrences].sort((first, second) =>
-    (second.completedAt ?? "").localeCompare(first.completedAt ?? ""),
-  );
-  if (latest?.completedAt) {
-    const date = getCalendarDate(latest.completedAt, timeZone);
-    const expiryDate = latest.expiryDate ?? addCalendarMonths(date, getIntervalMonths(latest) ?? 0);
-    return { completion: { activityId: latest.id, date }, expiryDate };
+/** Returns the certificate that completing `occurrence` obtained or, unless it is done, the one that it was to renew. */
+export function findLatestCertificate(occurrence: Activity, timeZone: string): Certificate | null {
+  if (occurrence.completedAt === null) {
+    return occurrence.previousCertificate;
   }
-  const declaredExpiryDate = occurrences.find((occurrence) => occurrence.id === occurrence.seriesId)?.expiryDate;
-  return declaredExpiryDate ? { completion: null, expiryDate: declaredExpiryDate } : null;
+  const date = getCalendarDate(occurrence.completedAt, timeZone);
+  const expiryDate = occurrence.expiryDate ?? addCalendarMonths(date, getIntervalMonths(occurrence) ?? 0);
+  return { completion: { activityId: occurrence.id, date }, expiryDate };
 }
 
 /**
