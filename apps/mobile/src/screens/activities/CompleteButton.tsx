@@ -2,6 +2,7 @@ import { findCertificateValidityMonths, requiresExpiryDate, type CalendarDate } 
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ExpiryDateForm, IssueDateForm } from "./CompletionForms";
 import { Button, Sheet } from "../../components/ui";
 import { showToast } from "../../hooks/toast";
 import { useCommand } from "../../hooks/useCommand";
@@ -10,7 +11,6 @@ import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useAdapters } from "../../hooks/useRuntime";
 import { completeActivity } from "../../services/activities/commands";
 import type { ActivityDetail } from "../../services/activities/detail";
-import { ExpiryDateForm, IssueDateForm } from "./CompletionForms";
 
 /** Stays enabled while completion is blocked, so that a tap can say what is missing. */
 export function CompleteButton({
