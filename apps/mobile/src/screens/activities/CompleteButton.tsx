@@ -1,4 +1,9 @@
-import { findCertificateValidityMonths, requiresExpiryDate, type CalendarDate } from "@ottempera/domain";
+import {
+  findCertificateValidityMonths,
+  findObligation,
+  requiresExpiryDate,
+  type CalendarDate,
+} from "@ottempera/domain";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -24,7 +29,7 @@ export function CompleteButton({
   const requestConfirmation = useConfirm();
   const runComplete = useCommand(completeActivity);
   const [isAskingDate, setIsAskingDate] = useState(false);
-  const validityMonths = findCertificateValidityMonths(process, activity);
+  const validityMonths = findCertificateValidityMonths(findObligation(process.obligationKey), activity);
   const failedCount = activity.checklistItems.filter(({ outcome }) => outcome === "failed").length;
   const consequences = [
     t("activities.completion.final"),

@@ -1,7 +1,8 @@
 import {
   buildNextOccurrence,
   findLatestCertificate,
-  isCertificateProcess,
+  findObligation,
+  isCertificateObligation,
   type Activity,
   type Process,
 } from "@ottempera/domain";
@@ -26,9 +27,9 @@ export function createNextOccurrence(context: AuditedContext, finishedActivity: 
   const process = getLinkedRecord(context, "processes", finishedActivity.processId);
   const nextOccurrence = buildNextOccurrence(finishedActivity, generateRecordId(), timeZone);
   if (nextOccurrence && !hasArchivedParent(context, process, finishedActivity)) {
-    const previousCertificate = isCertificateProcess(process)
-      ? findLatestCertificate(finishedActivity, timeZone)
-      : null;
+    const obligation = findObligation(process.obligationKey);
+    const previousCertificate =
+      obligation && isCertificateObligation(obligation) ? findLatestCertificate(finishedActivity, timeZone) : null;
     insertRecord(context, "activities", { ...nextOccurrence, previousCertificate });
   }
 }

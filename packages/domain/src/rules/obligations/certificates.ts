@@ -1,5 +1,5 @@
-import { findObligation, type Obligation } from "../../modules";
-import type { Activity, CalendarDate, Certificate, Process } from "../../schemas";
+import type { Obligation } from "../../modules";
+import type { Activity, CalendarDate, Certificate } from "../../schemas";
 import { calculateFilingDeadline, getIntervalMonths } from "../activities";
 import { addCalendarMonths, countDaysBetween, getCalendarDate } from "../calendar";
 import { getNoticeDays } from "./notice";
@@ -14,14 +14,9 @@ export function isCertificateObligation({ subjectType, recurrenceAnchor }: Oblig
   return subjectType === "person" || subjectType === "contractor" || recurrenceAnchor === "document_expiry";
 }
 
-export function isCertificateProcess({ obligationKey }: Process): boolean {
-  const obligation = findObligation(obligationKey);
-  return obligation !== undefined && isCertificateObligation(obligation);
-}
-
 /** Returns null unless `activity` renews a certificate that is valid for a number of months from its course or visit. */
-export function findCertificateValidityMonths(process: Process, activity: Activity): number | null {
-  return isCertificateProcess(process) && activity.recurrenceAnchor === "completion_date"
+export function findCertificateValidityMonths(obligation: Obligation | undefined, activity: Activity): number | null {
+  return obligation && isCertificateObligation(obligation) && activity.recurrenceAnchor === "completion_date"
     ? getIntervalMonths(activity)
     : null;
 }
