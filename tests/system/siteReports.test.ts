@@ -66,3 +66,15 @@ it("prints every entry of a register that spans several pages", async () => {
 
   expect(text.match(/Ștefan, Иван/g)).toHaveLength(60);
 });
+
+it("prints every word of a register that exceeds the font layout cache", async () => {
+  const { site, assets } = await createSiteWithAssets(company, 40);
+  for (const [assetIndex, asset] of assets.entries()) {
+    const notes = Array.from({ length: 100 }, (_, wordIndex) => `w${assetIndex * 100 + wordIndex}`).join(" ");
+    await postSurvey(company.operator, asset, { condition: "good", notes });
+  }
+
+  const text = extractText(await fetchPdf(`/sites/${site.id}/inspection-register?from=2027-01-01&to=2027-01-31`));
+
+  expect(new Set(text.match(/\bw\d+/g)).size).toBe(4000);
+});

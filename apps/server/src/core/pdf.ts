@@ -1,7 +1,7 @@
 // Lays out a report of headings, paragraphs and tables.
 import type { Readable } from "node:stream";
 
-import { createPdfStream, escapeMissingGlyphs, PAGE_MARGIN, type PdfOptions } from "./pdfStream";
+import { createPdfStream, escapeMissingGlyphs, MAX_CACHED_WORD_COUNT, PAGE_MARGIN, type PdfOptions } from "./pdfStream";
 
 interface PdfTable {
   type: "table";
@@ -29,6 +29,7 @@ const TEXT_STYLES = {
   footer: { font: "regular", size: 8, color: "#475569", spaceBefore: 0 },
 };
 type StyleName = keyof typeof TEXT_STYLES;
+type LayoutOptions = Pick<PDFKit.Mixins.TextOptions, "features">;
 
 const PADDING = 4;
 /** Text starts a new page when less than this remains, so that a heading stays with its content. */
@@ -64,9 +65,26 @@ function drawText(pdf: PDFKit.PDFDocument, styleName: StyleName, text: string): 
   pdf.y += PADDING;
 }
 
-function measureRow(pdf: PDFKit.PDFDocument, styleName: StyleName, cells: string[], widths: number[]): number {
+/** Adds the words of `cells` to `cachedWords` until it is full. PDFKit does not cache a text that has `features`. */
+export function selectLayoutOptions(cachedWords: Set<string>, cells: string[]): LayoutOptions {
+  if (cachedWords.size >= MAX_CACHED_WORD_COUNT) {
+    return { features: [] };
+  }
+  cells.flatMap((cell) => cell.split(/\s/)).forEach((word) => cachedWords.add(word));
+  return {};
+}
+
+function measureRow(
+  pdf: PDFKit.PDFDocument,
+  styleName: StyleName,
+  cells: string[],
+  widths: number[],
+  layoutOptions: LayoutOptions = {},
+): number {
   applyStyle(pdf, styleName);
-  const heights = widths.map((width, index) => pdf.heightOfString(cells[index] ?? "", { width: width - 2 * PADDING }));
+  const heights = widths.map((width, index) =>
+    pdf.heightOfString(cells[index] ?? "", { ...layoutOptions, width: width - 2 * PADDING }),
+  );
   return Math.min(Math.max(...heights), MAX_CELL_HEIGHT) + 2 * PADDING;
 }
 
@@ -76,12 +94,13 @@ function drawRow(
   cells: string[],
   widths: number[],
   height: number,
+  layoutOptions: LayoutOptions = {},
 ): void {
   const top = pdf.y;
   let left = PAGE_MARGIN;
   applyStyle(pdf, styleName);
   for (const [index, width] of widths.entries()) {
-    const options = { width: width - 2 * PADDING, height: MAX_CELL_HEIGHT, ellipsis: true };
+    const options = { ...layoutOptions, width: width - 2 * PADDING, height: MAX_CELL_HEIGHT, ellipsis: true };
     pdf.text(cells[index] ?? "", left + PADDING, top + PADDING, options);
     left += width;
   }
@@ -94,10 +113,12 @@ async function* drawTable(pdf: PDFKit.PDFDocument, { columns, rows, emptyText }:
   const widths = columns.map((column) => (getContentWidth(pdf) * column.weight) / totalWeight);
   const headers = columns.map((column) => escapeMissingGlyphs(column.header));
   const headerHeight = measureRow(pdf, "headerCell", headers, widths);
+  const cachedWords = new Set<string>();
   let isFirstRow = true;
   for await (const row of rows) {
     const cells = row.map(escapeMissingGlyphs);
-    const height = measureRow(pdf, "cell", cells, widths);
+    const layoutOptions = selectLayoutOptions(cachedWords, cells);
+    const height = measureRow(pdf, "cell", cells, widths, layoutOptions);
     const isPageFull = pdf.y + height + (isFirstRow ? headerHeight : 0) > pdf.page.maxY();
     if (isPageFull) {
       pdf.addPage();
@@ -106,7 +127,7 @@ async function* drawTable(pdf: PDFKit.PDFDocument, { columns, rows, emptyText }:
       pdf.rect(PAGE_MARGIN, pdf.y, getContentWidth(pdf), headerHeight).fill("#f1f5f9");
       drawRow(pdf, "headerCell", headers, widths, headerHeight);
     }
-    drawRow(pdf, "cell", cells, widths, height);
+    drawRow(pdf, "cell", cells, widths, height, layoutOptions);
     isFirstRow = false;
     yield;
   }
@@ -117,7 +138,7 @@ async function* drawTable(pdf: PDFKit.PDFDocument, { columns, rows, emptyText }:
 }
 
 export function createReportStream(report: PdfReport): Readable {
-  return createPdfStream(report, async function* drawReport(pdf) {
+  return createPdfStream({ ...report, hasLayoutCache: true }, async function* drawReport(pdf) {
     let pageCount = 0;
     pdf.on("pageAdded", () => drawFooter(pdf, report.footerText, ++pageCount));
     pdf.addPage();

@@ -9,14 +9,14 @@ import fontFiles from "pdfmake/build/vfs_fonts.js";
 
 export const PDF_CONTENT_TYPE = "application/pdf";
 export const PAGE_MARGIN = 40;
-// The font layout cache keeps every distinct word until the document ends, which is about 7 kB for each asset code.
-const MAX_ITEM_COUNT_FOR_LAYOUT_CACHE = 3000;
+// The font layout cache keeps every distinct word until the document ends, at about 7 kB each.
+export const MAX_CACHED_WORD_COUNT = 3000;
 
 export interface PdfOptions {
   title: string;
   language: Language;
-  /** The number of labels or table rows, unless the document is always short. */
-  itemCount?: number;
+  /** With true, the caller must keep the distinct words that it caches near `MAX_CACHED_WORD_COUNT`. */
+  hasLayoutCache?: boolean;
   isLandscape?: boolean;
 }
 
@@ -39,7 +39,7 @@ export function escapeMissingGlyphs(text: string): string {
 
 /** `drawPages` adds the pages, with the fonts `regular` and `bold`, and yields wherever other requests can run. */
 export function createPdfStream(
-  { title, language, itemCount = 0, isLandscape }: PdfOptions,
+  { title, language, hasLayoutCache = false, isLandscape }: PdfOptions,
   drawPages: (pdf: PDFKit.PDFDocument) => AsyncIterator<void>,
 ): Readable {
   async function* generateChunks(): AsyncGenerator<Buffer | string> {
@@ -49,7 +49,7 @@ export function createPdfStream(
       margin: PAGE_MARGIN,
       autoFirstPage: false,
       lang: language,
-      fontLayoutCache: itemCount <= MAX_ITEM_COUNT_FOR_LAYOUT_CACHE,
+      fontLayoutCache: hasLayoutCache,
       info: { Title: title, Creator: "Ottempera" },
     });
     pdf.registerFont("regular", regularFontFile).registerFont("bold", boldFontFile);

@@ -14,7 +14,7 @@ import { and, count, eq, gt, isNull } from "drizzle-orm";
 import { drawLabelSheets, type Label } from "./labelSheet";
 import type { ReadContext } from "../../core/context";
 import { iterateRows } from "../../core/paging";
-import { createPdfStream } from "../../core/pdfStream";
+import { createPdfStream, MAX_CACHED_WORD_COUNT } from "../../core/pdfStream";
 import { assets } from "../../models";
 
 const MAX_LABEL_COUNT = 10_000;
@@ -61,7 +61,9 @@ export function createAssetLabels(
     }
   }
 
-  return createPdfStream({ title: site.name, language, itemCount: assetCount }, (pdf) =>
+  // A label has room for a few words, and most of them repeat apart from its code.
+  const hasLayoutCache = assetCount <= MAX_CACHED_WORD_COUNT;
+  return createPdfStream({ title: site.name, language, hasLayoutCache }, (pdf) =>
     drawLabelSheets(pdf, generateLabels()),
   );
 }

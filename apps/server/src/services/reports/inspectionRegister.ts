@@ -43,7 +43,6 @@ export function createInspectionRegister(context: ReadContext, site: Site, query
   return createReportStream({
     title: text.title,
     language,
-    itemCount: entries.length,
     isLandscape: true,
     footerText: [text.title, period, site.name].join(" · "),
     blocks: [
